@@ -1,0 +1,6 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
+/** Confirms a send or a toggle. */
+export function playLightHaptic(): void {
+  void impactAsync(ImpactFeedbackStyle.Light);
+}

@@ -1,0 +1,3 @@
+import type { AudioService } from './audio.types';
+
+export const nativeAudio: AudioService = {};

@@ -1,0 +1,3 @@
+import type { DatabaseService } from './database.types';
+
+export const nativeDatabase: DatabaseService = {};

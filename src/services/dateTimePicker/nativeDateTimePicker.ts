@@ -1,0 +1,3 @@
+import type { DateTimePickerService } from './dateTimePicker.types';
+
+export const nativeDateTimePicker: DateTimePickerService = {};

@@ -1,0 +1,3 @@
+import type { LocationService } from './location.types';
+
+export const nativeLocation: LocationService = {};

@@ -1,0 +1,3 @@
+import type { MapService } from './map.types';
+
+export const nativeMap: MapService = {};

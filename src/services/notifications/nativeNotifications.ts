@@ -1,0 +1,3 @@
+import type { NotificationsService } from './notifications.types';
+
+export const nativeNotifications: NotificationsService = {};

@@ -1,0 +1,3 @@
+import type { PasskeysService } from './passkeys.types';
+
+export const nativePasskeys: PasskeysService = {};

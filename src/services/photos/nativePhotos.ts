@@ -1,0 +1,3 @@
+import type { PhotosService } from './photos.types';
+
+export const nativePhotos: PhotosService = {};

@@ -1,0 +1,3 @@
+import type { ScreenPrivacyService } from './screenPrivacy.types';
+
+export const nativeScreenPrivacy: ScreenPrivacyService = {};

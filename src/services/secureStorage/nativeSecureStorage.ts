@@ -1,0 +1,3 @@
+import type { SecureStorageService } from './secureStorage.types';
+
+export const nativeSecureStorage: SecureStorageService = {};

@@ -1,0 +1,9 @@
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
+
+/** Each method opens the system share sheet. */
+export interface SharingService {
+  shareText(text: string): Promise<void>;
+  shareViewImage(viewRef: RefObject<View | null>): Promise<void>;
+  shareJsonFile(fileName: string, json: string): Promise<void>;
+}

@@ -1,0 +1,3 @@
+export { brand, type ColorName } from './colors';
+export * from './theme';
+export * from './tokens';
