@@ -1,0 +1,5 @@
+import { ReadingListScreen } from '@/features/content/presentation/screens/ReadingListScreen';
+
+export default function HopeRoute() {
+  return <ReadingListScreen section="hope" />;
+}

@@ -1,0 +1,3 @@
+export function useHasUnreadDirectChat(): boolean {
+  return false;
+}

@@ -1,0 +1,3 @@
+export function NextTalkCard() {
+  return null;
+}

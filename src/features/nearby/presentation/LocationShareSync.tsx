@@ -1,0 +1,3 @@
+export function LocationShareSync() {
+  return null;
+}

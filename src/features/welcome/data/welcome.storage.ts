@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+import { defineStoredValue } from '@/core/data/storage';
+
+export const storedHasSeenWelcome = defineStoredValue(
+  'device',
+  'hasSeenWelcome',
+  z.boolean(),
+  false,
+);
