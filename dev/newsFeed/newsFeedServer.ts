@@ -1,0 +1,1 @@
+export async function startNewsFeedServer(_port: number): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { AudioService } from '@/services/audio/audio.types';
+
+export const browserAudio: AudioService = {};

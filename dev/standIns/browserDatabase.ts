@@ -1,0 +1,3 @@
+import type { DatabaseService } from '@/services/database/database.types';
+
+export const browserDatabase: DatabaseService = {};

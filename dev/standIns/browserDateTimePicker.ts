@@ -1,0 +1,3 @@
+import type { DateTimePickerService } from '@/services/dateTimePicker/dateTimePicker.types';
+
+export const browserDateTimePicker: DateTimePickerService = {};

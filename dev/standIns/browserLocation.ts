@@ -1,0 +1,3 @@
+import type { LocationService } from '@/services/location/location.types';
+
+export const browserLocation: LocationService = {};

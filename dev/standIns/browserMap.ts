@@ -1,0 +1,3 @@
+import type { MapService } from '@/services/map/map.types';
+
+export const browserMap: MapService = {};

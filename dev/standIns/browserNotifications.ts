@@ -1,0 +1,3 @@
+import type { NotificationsService } from '@/services/notifications/notifications.types';
+
+export const browserNotifications: NotificationsService = {};

@@ -1,0 +1,3 @@
+import type { PasskeysService } from '@/services/passkeys/passkeys.types';
+
+export const browserPasskeys: PasskeysService = {};

@@ -1,0 +1,3 @@
+import type { PhotosService } from '@/services/photos/photos.types';
+
+export const browserPhotos: PhotosService = {};

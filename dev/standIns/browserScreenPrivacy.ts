@@ -1,0 +1,3 @@
+import type { ScreenPrivacyService } from '@/services/screenPrivacy/screenPrivacy.types';
+
+export const browserScreenPrivacy: ScreenPrivacyService = {};

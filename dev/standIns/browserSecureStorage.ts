@@ -1,0 +1,3 @@
+import type { SecureStorageService } from '@/services/secureStorage/secureStorage.types';
+
+export const browserSecureStorage: SecureStorageService = {};

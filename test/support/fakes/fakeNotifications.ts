@@ -1,0 +1,5 @@
+import type { NotificationsService } from '@/services/notifications/notifications.types';
+
+export function createFakeNotifications() {
+  return {} satisfies NotificationsService;
+}

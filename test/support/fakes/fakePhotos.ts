@@ -1,0 +1,5 @@
+import type { PhotosService } from '@/services/photos/photos.types';
+
+export function createFakePhotos() {
+  return {} satisfies PhotosService;
+}

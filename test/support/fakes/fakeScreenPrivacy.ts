@@ -1,0 +1,5 @@
+import type { ScreenPrivacyService } from '@/services/screenPrivacy/screenPrivacy.types';
+
+export function createFakeScreenPrivacy() {
+  return {} satisfies ScreenPrivacyService;
+}
