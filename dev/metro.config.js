@@ -4,5 +4,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
+// The browser's database stand-in loads sql.js as WebAssembly.
+config.resolver.assetExts.push('wasm');
 
 module.exports = config;

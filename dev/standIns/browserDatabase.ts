@@ -1,3 +1,16 @@
-import type { DatabaseService } from '@/services/database/database.types';
+import { Asset } from 'expo-asset';
+import initSqlJs from 'sql.js';
+import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
 
-export const browserDatabase: DatabaseService = {};
+import { createDatabaseService } from '@/services/database/createDatabaseService';
+
+import { openSqlJsDatabase } from './sqlJsDatabase';
+
+export const browserDatabase = createDatabaseService(async (asset) => {
+  const [sqlJs, response] = await Promise.all([
+    initSqlJs({ locateFile: () => Asset.fromModule(wasmAsset).uri }),
+    fetch(Asset.fromModule(asset).uri),
+  ]);
+  if (!response.ok) throw new Error(`GET ${response.url} returned status ${response.status}`);
+  return openSqlJsDatabase(sqlJs, new Uint8Array(await response.arrayBuffer()));
+});
