@@ -19,4 +19,6 @@ export const browserSharing: SharingService = {
   async shareJsonFile(fileName, json) {
     downloadFile(fileName, URL.createObjectURL(new Blob([json], { type: 'application/json' })));
   },
+  // The app keeps no copy of a download.
+  async deleteSharedFiles() {},
 };

@@ -5,5 +5,6 @@ export function createFakeSharing(): jest.Mocked<SharingService> {
     shareText: jest.fn().mockResolvedValue(undefined),
     shareViewImage: jest.fn().mockResolvedValue(undefined),
     shareJsonFile: jest.fn().mockResolvedValue(undefined),
+    deleteSharedFiles: jest.fn().mockResolvedValue(undefined),
   };
 }

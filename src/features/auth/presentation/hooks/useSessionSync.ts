@@ -1,24 +1,12 @@
-import { useQueryClient, type Query, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { eraseStorageScope, readStoredValue, writeStoredValue } from '@/core/data/storage';
+import { readStoredValue, writeStoredValue } from '@/core/data/storage';
 import { showErrorToast } from '@/core/presentation/showErrorToast';
 import { useServices } from '@/services/ServicesContext';
 import { useSessionStore } from '@/store/session.store';
 
+import { useErasePersonalData } from './useErasePersonalData';
 import { storedOwnerId, subscribeToUserId } from '../../data/auth.repository';
-
-async function erasePersonalData(queryClient: QueryClient): Promise<void> {
-  useSessionStore.setState(({ erasureCount }) => ({ erasureCount: erasureCount + 1 }));
-  await eraseStorageScope('personal');
-
-  const isPersonal = (query: Query) => query.queryKey[0] !== 'device';
-  queryClient.getMutationCache().clear();
-  queryClient.removeQueries({
-    predicate: (query) => isPersonal(query) && query.getObserversCount() === 0,
-  });
-  void queryClient.resetQueries({ predicate: isPersonal });
-}
 
 /**
  * Publishes the Firebase user to the session store, after erasing any previous member's data. The
@@ -26,12 +14,12 @@ async function erasePersonalData(queryClient: QueryClient): Promise<void> {
  */
 export function useSessionSync(): void {
   const { backend } = useServices();
-  const queryClient = useQueryClient();
+  const erasePersonalData = useErasePersonalData();
 
   useEffect(() => {
     async function transferStorage(userId: string | null) {
       const ownerId = await readStoredValue(storedOwnerId);
-      if (ownerId !== null && ownerId !== userId) await erasePersonalData(queryClient);
+      if (ownerId !== null && ownerId !== userId) await erasePersonalData();
       await writeStoredValue(storedOwnerId, userId);
     }
 
@@ -43,5 +31,5 @@ export function useSessionSync(): void {
         useSessionStore.setState({ userId });
       });
     });
-  }, [backend, queryClient]);
+  }, [backend, erasePersonalData]);
 }
