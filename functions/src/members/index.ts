@@ -1,1 +1,2 @@
-export {};
+export { blockMember } from './blockMember';
+export { unblockMember } from './unblockMember';

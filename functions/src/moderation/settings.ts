@@ -1,0 +1,3 @@
+import { firestore } from '../core/admin';
+
+export const moderationSettingsRef = firestore.doc('moderationSettings/current');
