@@ -1,3 +1,0 @@
-import type { DateTimePickerService } from '@/services/dateTimePicker/dateTimePicker.types';
-
-export const browserDateTimePicker: DateTimePickerService = {};

@@ -1,3 +1,0 @@
-import type { DateTimePickerService } from './dateTimePicker.types';
-
-export const nativeDateTimePicker: DateTimePickerService = {};
