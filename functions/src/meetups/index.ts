@@ -1,1 +1,3 @@
-export {};
+export { joinGroup } from './joinGroup';
+export { leaveGroup } from './leaveGroup';
+export { proposeGroup } from './proposeGroup';
