@@ -19,6 +19,9 @@ export interface RequiredTextOptions extends TextOptions {
   emptyMessage: string;
 }
 
+/** The limit of each text schema, for a form that is built from its schema. */
+export const textLimits = z.registry<{ maxLength: number }>();
+
 export function hasVisibleCharacter(text: string): boolean {
   return VISIBLE_CHARACTER.test(text);
 }
@@ -42,12 +45,14 @@ export function createRequiredTextSchema(options: RequiredTextOptions) {
   const { minLength = 1, emptyMessage } = options;
   return createTextSchema(options)
     .refine(hasVisibleCharacter, { error: emptyMessage, abort: true })
-    .refine((text) => text.length >= minLength, `Use at least ${minLength} characters.`);
+    .refine((text) => text.length >= minLength, `Use at least ${minLength} characters.`)
+    .register(textLimits, { maxLength: options.maxLength });
 }
 
 /** Reads missing or blank text as `null`. */
 export function createOptionalTextSchema(options: TextOptions) {
   return createTextSchema(options)
     .nullish()
-    .transform((text) => (text && hasVisibleCharacter(text) ? text : null));
+    .transform((text) => (text && hasVisibleCharacter(text) ? text : null))
+    .register(textLimits, { maxLength: options.maxLength });
 }

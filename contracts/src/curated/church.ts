@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import { churchDenominationSchema } from '../denomination';
-import { createOptionalTextSchema, createRequiredTextSchema } from '../text';
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  hasVisibleCharacter,
+} from '../text';
 import {
   allowBlank,
   countryCodeSchema,
@@ -25,7 +30,8 @@ export const churchSchema = z.object({
   coordinateSource: z.enum(['estimate', 'source']),
   serviceTimes: createOptionalTextSchema({ maxLength: 300, isMultiline: true }),
   outreach: z
-    .array(createRequiredTextSchema({ maxLength: 120, emptyMessage: 'Name the ministry.' }))
+    .array(createTextSchema({ maxLength: 120 }))
+    .overwrite((ministries) => ministries.filter(hasVisibleCharacter))
     .max(12, 'List at most 12 ministries.'),
   isFeaturedCity: z.enum(['ny', 'la', 'none']),
   website: allowBlank(webUrlSchema),

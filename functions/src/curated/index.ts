@@ -1,1 +1,3 @@
-export {};
+export { deleteCuratedItem } from './deleteCuratedItem';
+export { reviewGroupProposal } from './reviewGroupProposal';
+export { saveCuratedItem } from './saveCuratedItem';

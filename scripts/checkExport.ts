@@ -1,0 +1,32 @@
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { CommandError, runCommand } from './runCommand';
+
+const DEVELOPMENT_SOURCE = /^\/?(dev|test|bench|scripts)\//;
+
+/** Checks the output of `expo export --source-maps` in the directory named by the first argument. */
+runCommand(async () => {
+  for (const platform of ['ios', 'android']) {
+    const bundleDirectory = path.join(process.argv[2] ?? 'dist', '_expo/static/js', platform);
+    const bundleName = readdirSync(bundleDirectory).find((fileName) => fileName.endsWith('.hbc'));
+    if (!bundleName) throw new CommandError(`${bundleDirectory} holds no Hermes bundle.`);
+
+    const bundlePath = path.join(bundleDirectory, bundleName);
+    const { sources }: { sources: string[] } = JSON.parse(
+      readFileSync(`${bundlePath}.map`, 'utf8'),
+    );
+    if (!sources.includes('/src/Root.tsx')) {
+      throw new CommandError(
+        `The ${platform} source map lacks /src/Root.tsx, so its paths cannot be checked.`,
+      );
+    }
+    const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE.test(source));
+    if (developmentSources.length > 0) {
+      throw new CommandError(`The ${platform} bundle contains ${developmentSources.join(', ')}.`);
+    }
+    console.log(
+      `${platform}: ${statSync(bundlePath).size} bytes, ${sources.length} modules, none from dev/.`,
+    );
+  }
+});
