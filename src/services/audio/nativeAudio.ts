@@ -1,3 +1,79 @@
-import type { AudioService } from './audio.types';
+import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from 'expo-audio';
 
-export const nativeAudio: AudioService = {};
+import type { AudioService, PlaybackState } from './audio.types';
+
+// An item's own title could out the listener on the lock screen or on a car's display.
+const LOCK_SCREEN_METADATA = { title: 'Emmaus' };
+
+function getPlaybackState(status: AudioStatus, isPauseRequested: boolean): PlaybackState {
+  if (status.error) return 'failed';
+  // Both platforms go on buffering after a pause.
+  if (status.isBuffering || !status.isLoaded) return isPauseRequested ? 'paused' : 'buffering';
+  return status.playing ? 'playing' : 'paused';
+}
+
+export const nativeAudio: AudioService = {
+  startPlayback({ url, startSeconds, onStatus }) {
+    // Lock-screen controls require `doNotMix`.
+    void setAudioModeAsync({
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      interruptionMode: 'doNotMix',
+    });
+    const player = createAudioPlayer({ uri: url });
+    let hasLoaded = false;
+    let isLive = false;
+    let isPauseRequested = false;
+
+    function showLockScreenControls(): void {
+      player.setActiveForLockScreen(true, LOCK_SCREEN_METADATA, {
+        isLiveStream: isLive,
+        showSeekBackward: !isLive,
+        showSeekForward: !isLive,
+      });
+    }
+
+    const subscription = player.addListener('playbackStatusUpdate', (status) => {
+      // iOS reports every source as live until it has loaded.
+      if (status.isLoaded && !hasLoaded) {
+        hasLoaded = true;
+        isLive = status.isLive;
+        if (isLive) showLockScreenControls();
+        else if (startSeconds > 0) void player.seekTo(startSeconds);
+      }
+      if (status.didJustFinish) {
+        player.pause();
+        void player.seekTo(0);
+      }
+      onStatus({
+        state: getPlaybackState(status, isPauseRequested),
+        positionSeconds: hasLoaded ? status.currentTime : startSeconds,
+        durationSeconds: isLive ? 0 : status.duration,
+        isLive,
+      });
+    });
+
+    // Without the controls, Android stops background playback after about 3 minutes.
+    showLockScreenControls();
+    player.play();
+
+    return {
+      play() {
+        isPauseRequested = false;
+        player.play();
+      },
+      pause() {
+        isPauseRequested = true;
+        player.pause();
+      },
+      seekTo: (positionSeconds) => void player.seekTo(positionSeconds),
+      release() {
+        subscription.remove();
+        player.pause();
+        player.clearLockScreenControls();
+        player.remove();
+        player.release();
+      },
+    };
+  },
+};
