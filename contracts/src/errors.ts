@@ -22,6 +22,7 @@ export const REFUSAL_STATUSES = {
   'not-room-member': 'permission-denied',
   'member-unavailable': 'failed-precondition',
   'direct-chat-unavailable': 'failed-precondition',
+  'direct-chats-off': 'failed-precondition',
   'adults-only': 'permission-denied',
   'awaiting-reply': 'failed-precondition',
   'cannot-target-self': 'invalid-argument',

@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
 
 import { createThemedStyles, layout, radii, spacing } from '@/theme';
 
@@ -13,8 +14,15 @@ type ToastTone = 'success' | 'error';
 
 const DURATIONS_MS: Record<ToastTone, number> = { success: 3000, error: 6000 };
 
+/** A toast younger than this cannot have been read yet. */
+const HANDOVER_WINDOW_MS = 1500;
+
+let lastToast: { params: ToastShowParams; shownAt: number } | null = null;
+
 export function showToast(message: string, tone: ToastTone = 'success'): void {
-  Toast.show({ type: tone, text1: message, visibilityTime: DURATIONS_MS[tone] });
+  const params = { type: tone, text1: message, visibilityTime: DURATIONS_MS[tone] };
+  lastToast = { params, shownAt: Date.now() };
+  Toast.show(params);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -36,9 +44,16 @@ const toastConfig: ToastConfig = {
   error: ({ text1 }) => <ToastMessage tone="error" message={text1} />,
 };
 
+/** Shows again the toast of a sheet that has just closed, which would vanish with that sheet's host. */
+function repeatRecentToast(): void {
+  if (lastToast && Date.now() - lastToast.shownAt < HANDOVER_WINDOW_MS)
+    Toast.show(lastToast.params);
+}
+
 /** A toast appears in the host that was mounted last. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  useEffect(() => repeatRecentToast, []);
   return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
 }
 

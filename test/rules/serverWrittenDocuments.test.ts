@@ -23,6 +23,7 @@ import {
 import { admin } from '../support/admin';
 
 const SERVER_ONLY_COLLECTIONS = [
+  'accountDeletions',
   'signInCodes',
   'passkeys',
   'passkeyChallenges',

@@ -1,6 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { spacing } from '@/theme';
 
@@ -13,31 +17,36 @@ import { useScreenLayout } from './screenLayout';
 interface FormBodyProps {
   /** The submit button. */
   footer: ReactNode;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
 /** A screen of fields that keeps the focused field and the submit button above the keyboard. */
 export function FormScreen({
   footer,
+  scrollViewRef,
   children,
   ...headerProps
 }: ScreenHeaderProps & FormBodyProps) {
   return (
     <BottomAccessoryContext value={null}>
       <Screen {...headerProps}>
-        <FormBody footer={footer}>{children}</FormBody>
+        <FormBody footer={footer} scrollViewRef={scrollViewRef}>
+          {children}
+        </FormBody>
       </Screen>
     </BottomAccessoryContext>
   );
 }
 
-function FormBody({ footer, children }: FormBodyProps) {
+function FormBody({ footer, scrollViewRef, children }: FormBodyProps) {
   const { contentPadding, onScroll } = useScreenLayout();
   const footerOverlap = useFooterOverlap();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         onScroll={onScroll}

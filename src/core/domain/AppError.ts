@@ -7,6 +7,10 @@ export type AppErrorCode =
   | 'timeout'
   | 'permission-denied'
   | 'storage-failed'
+  | 'passkey-missing'
+  | 'passkey-exists'
+  | 'passkey-unavailable'
+  | 'photo-unreadable'
   | 'unknown';
 
 /** The only error that a repository throws. `getErrorMessage` turns it into text for users. */

@@ -10,6 +10,11 @@ const ERROR_MESSAGES: Record<AppErrorCode, string> = {
   timeout: 'That took too long. Please try again.',
   'permission-denied': 'This isn’t available to you.',
   'storage-failed': 'This phone couldn’t save that. Free some space and try again.',
+  'passkey-missing': 'This phone has no passkey for Emmaus. You can use an emailed code instead.',
+  'passkey-exists': 'This phone already has a passkey for your account.',
+  'passkey-unavailable':
+    'This phone couldn’t use a passkey. Check that it has a screen lock and a password manager.',
+  'photo-unreadable': 'We couldn’t use that photo. Please choose another.',
   unknown: 'Something went wrong. Please try again.',
 
   'invalid-input': 'Something in that wasn’t right. Check it and try again.',
@@ -32,6 +37,7 @@ const ERROR_MESSAGES: Record<AppErrorCode, string> = {
   'not-room-member': 'Join this discussion first.',
   'member-unavailable': 'This member is unavailable.',
   'direct-chat-unavailable': 'This member can’t receive direct messages.',
+  'direct-chats-off': 'Turn on “Allow direct messages” in Profile first.',
   'adults-only': 'This is for members who are 18 or older.',
   'awaiting-reply': 'You can send more once they answer.',
   'cannot-target-self': 'You can’t do that to your own account.',
