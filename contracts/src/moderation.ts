@@ -7,6 +7,9 @@ import { createTextSchema } from './text';
 export const MAX_BLOCKED_WORD_COUNT = 500;
 const BLOCKED_WORD_MAX_LENGTH = 60;
 
+/** Removing a discussion, or all of a member's content, can take thousands of writes. */
+export const REMOVAL_TIMEOUT_SECONDS = 300;
+
 /** `moderationSettings/current`. A missing document reads as the defaults. */
 export const moderationSettingsSchema = z.object({
   blockedWords: z.array(z.string()).default([]),

@@ -1,1 +1,4 @@
-export {};
+export { reinstateMember } from './reinstateMember';
+export { resolveReport } from './resolveReport';
+export { suspendMember } from './suspendMember';
+export { updateModerationSettings } from './updateModerationSettings';

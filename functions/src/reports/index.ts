@@ -1,1 +1,1 @@
-export {};
+export { createReport } from './createReport';
