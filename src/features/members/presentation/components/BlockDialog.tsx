@@ -3,14 +3,13 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Note } from '@/components/Note';
+import type { SheetProps } from '@/components/Sheet';
 
 import { useBlockMember } from '../hooks/useBlockMember';
 import { useInlineName } from '../hooks/useInlineName';
 
-interface BlockDialogProps {
+interface BlockDialogProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   userId: string;
-  isOpen: boolean;
-  onClose: () => void;
 }
 
 export function BlockDialog({ userId, isOpen, onClose }: BlockDialogProps) {

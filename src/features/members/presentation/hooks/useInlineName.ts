@@ -1,8 +1,12 @@
-import { isolateText } from '@/core/domain/displayText';
+import { useState } from 'react';
 
 import { useProfile } from './useProfile';
+import { formatInlineName } from '../../domain/memberNames';
 
-/** A member's name for use inside a sentence, or "this member" when it is unknown. */
+/** Keeps the last known name, so that a dialog's title does not change when its block takes effect. */
 export function useInlineName(userId: string | null): string {
-  return isolateText(useProfile(userId).data?.displayName ?? 'this member');
+  const { data: profile } = useProfile(userId);
+  const [knownProfile, setKnownProfile] = useState(profile);
+  if (profile && profile !== knownProfile) setKnownProfile(profile);
+  return formatInlineName(knownProfile?.id === userId ? knownProfile.displayName : null);
 }

@@ -4,6 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
+import type { SheetProps } from '@/components/Sheet';
 import { useOptionalMember } from '@/features/auth/presentation/hooks/useAccount';
 import { BlockDialog } from '@/features/members/presentation/components/BlockDialog';
 import { useInlineName } from '@/features/members/presentation/hooks/useInlineName';
@@ -20,10 +21,7 @@ export interface ContentMenuOptions {
   actions?: SheetAction[];
 }
 
-interface ContentMenuProps extends ContentMenuOptions {
-  isOpen: boolean;
-  onClose: () => void;
-}
+type ContentMenuProps = ContentMenuOptions & Pick<SheetProps, 'isOpen' | 'onClose'>;
 
 export function ContentMenu({ target, authorId, actions = [], ...sheetProps }: ContentMenuProps) {
   const isOwnContent = useOptionalMember()?.id === authorId;

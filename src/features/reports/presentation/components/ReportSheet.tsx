@@ -18,7 +18,7 @@ import { Button } from '@/components/Button';
 import { Checkbox } from '@/components/Checkbox';
 import { FormTextField } from '@/components/FormFields';
 import { Note } from '@/components/Note';
-import { Sheet } from '@/components/Sheet';
+import { Sheet, type SheetProps } from '@/components/Sheet';
 import { showToast } from '@/components/Toast';
 import { useBlockMember } from '@/features/members/presentation/hooks/useBlockMember';
 import { useInlineName } from '@/features/members/presentation/hooks/useInlineName';
@@ -30,12 +30,10 @@ import { TARGET_NOUNS } from '../../domain/reportLabels';
 
 const detailsFormSchema = reportFormSchema.pick({ details: true });
 
-interface ReportSheetProps {
+interface ReportSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   target: ReportTarget;
   /** `null` is a deleted member. */
   authorId: string | null;
-  isOpen: boolean;
-  onClose: () => void;
 }
 
 /** Keeps its input while closed. Give it a `key` that changes with the target. */

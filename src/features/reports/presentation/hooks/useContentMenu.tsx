@@ -1,6 +1,8 @@
 import { getTargetKey } from '@emmaus/contracts/reports';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
+
+import { useSheetSubject } from '@/components/useSheetSubject';
 
 import { ContentMenu, type ContentMenuOptions } from '../components/ContentMenu';
 
@@ -9,23 +11,18 @@ import { ContentMenu, type ContentMenuOptions } from '../components/ContentMenu'
  * Report and Block for another member's content.
  */
 export function useContentMenu() {
-  // The options outlive `isOpen`, so that the sheet keeps its rows while it slides out.
-  const [options, setOptions] = useState<ContentMenuOptions | null>(null);
-  const [isOpen, setIsOpen] = useState(false);
+  const { subject, isOpen, open, close } = useSheetSubject<ContentMenuOptions>();
 
-  const openMenu = useCallback((nextOptions: ContentMenuOptions) => {
-    Keyboard.dismiss();
-    setOptions(nextOptions);
-    setIsOpen(true);
-  }, []);
+  const openMenu = useCallback(
+    (options: ContentMenuOptions) => {
+      Keyboard.dismiss();
+      open(options);
+    },
+    [open],
+  );
 
-  const menu = options && (
-    <ContentMenu
-      key={getTargetKey(options.target)}
-      {...options}
-      isOpen={isOpen}
-      onClose={() => setIsOpen(false)}
-    />
+  const menu = subject && (
+    <ContentMenu key={getTargetKey(subject.target)} {...subject} isOpen={isOpen} onClose={close} />
   );
   return { openMenu, menu };
 }

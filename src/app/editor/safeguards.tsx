@@ -1,0 +1,1 @@
+export { SafeguardsScreen as default } from '@/features/moderation/presentation/screens/SafeguardsScreen';

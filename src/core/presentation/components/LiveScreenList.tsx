@@ -1,0 +1,50 @@
+import type { ListRenderItem } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+
+import { EmptyState, type EmptyStateProps } from '@/components/EmptyState';
+import { ScreenList } from '@/components/screen/ScreenList';
+
+import { OfflineBanner } from './OfflineBanner';
+import { QueryFallback } from './QueryFallback';
+import type { LiveList } from '../hooks/useLiveList';
+
+interface LiveScreenListProps<Row> {
+  list: LiveList<Row>;
+  /** Shown only above rows. */
+  header?: ReactNode;
+  emptyState: EmptyStateProps;
+  renderItem: ListRenderItem<Row>;
+}
+
+/** A paged `ScreenList` of a live list, with its loading, empty, error and offline states. */
+export function LiveScreenList<Row extends { id: string }>({
+  list: { data: rows, error, isOffline, retry, loadMore },
+  header,
+  emptyState,
+  renderItem,
+}: LiveScreenListProps<Row>) {
+  return (
+    <ScreenList
+      data={rows}
+      keyExtractor={(row) => row.id}
+      renderItem={renderItem}
+      header={
+        rows && (
+          <>
+            {isOffline && <OfflineBanner message="This list may be out of date." />}
+            {rows.length > 0 && header}
+          </>
+        )
+      }
+      ListEmptyComponent={
+        rows ? (
+          <EmptyState {...emptyState} />
+        ) : (
+          <QueryFallback error={error} isOffline={isOffline} onRetry={retry} />
+        )
+      }
+      onEndReached={loadMore}
+      onRefresh={retry}
+    />
+  );
+}
