@@ -1,1 +1,1 @@
-export {};
+export { refreshNewsFeed } from './refreshNewsFeed';

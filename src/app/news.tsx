@@ -1,0 +1,1 @@
+export { NewsFeedScreen as default } from '@/features/newsFeed/presentation/screens/NewsFeedScreen';

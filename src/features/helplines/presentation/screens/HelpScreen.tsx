@@ -1,0 +1,78 @@
+import { useLocales } from 'expo-localization';
+import Clock from 'lucide-react-native/icons/clock';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { Note } from '@/components/Note';
+import { Screen } from '@/components/screen/Screen';
+import { ScreenList } from '@/components/screen/ScreenList';
+import { SectionTitle } from '@/components/SectionTitle';
+import { SkeletonCards } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { HeroCard } from '@/features/content/presentation/components/HeroCard';
+import { useCuratedRows } from '@/features/content/presentation/hooks/useCuratedRows';
+import { useCuratedRefresh } from '@/features/content/presentation/hooks/useCuratedSync';
+import { spacing } from '@/theme';
+
+import { groupHelplines, type HelplineGroup } from '../../domain/helplines';
+import { HelplineCard } from '../components/HelplineCard';
+
+function renderGroup({ item: group }: { item: HelplineGroup }) {
+  return (
+    <View style={styles.group}>
+      <SectionTitle>{group.title}</SectionTitle>
+      {group.helplines.map((helpline) => (
+        <HelplineCard key={helpline.id} helpline={helpline} />
+      ))}
+    </View>
+  );
+}
+
+export function HelpScreen() {
+  const helplines = useCuratedRows('helplines');
+  const refreshHelplines = useCuratedRefresh('helplines');
+  // The phone's region setting needs neither a permission nor a connection.
+  const [{ regionCode }] = useLocales();
+  return (
+    <Screen title="Need help now?">
+      <ScreenList
+        data={groupHelplines(helplines ?? [], regionCode)}
+        keyExtractor={(group) => group.title}
+        renderItem={renderGroup}
+        onRefresh={refreshHelplines}
+        header={
+          <>
+            <HeroCard>
+              <Text variant="quotation" color="onBrand">
+                You matter, and you don’t have to carry this alone.
+              </Text>
+              <Text variant="label" color="onBrand">
+                If you are in danger right now, call your local emergency number.
+              </Text>
+            </HeroCard>
+            <Note icon={EyeOff}>Calls and texts can show in this phone’s history and bill.</Note>
+            <Note icon={Clock}>Hours can change. If one line doesn’t answer, try another.</Note>
+          </>
+        }
+        ListEmptyComponent={
+          helplines ? (
+            <EmptyState
+              icon={LifeBuoy}
+              title="No entries yet."
+              message="Please reach out to someone you trust, or to a doctor."
+              action={{ label: 'Check again', variant: 'secondary', onPress: refreshHelplines }}
+            />
+          ) : (
+            <SkeletonCards lineCount={1} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.md },
+});
