@@ -38,10 +38,10 @@ export function RootLayout() {
               <CuratedContentSync />
               <LocationShareSync />
               <AppLockGate>
-                <ReminderSync />
                 <AudioProvider>
                   <WelcomeGate>
                     <RootStack />
+                    <ReminderSync />
                   </WelcomeGate>
                 </AudioProvider>
                 <ToastHost />

@@ -69,4 +69,5 @@ function isTimeZone(timeZone: string): boolean {
 export const timeZoneSchema = z
   .string()
   .trim()
+  .overwrite((text) => text.replace(/\s*\/\s*/g, '/').replace(/\s+/g, '_'))
   .refine(isTimeZone, 'Enter a time zone, like America/New_York.');

@@ -1,6 +1,5 @@
 import type { ContentItem } from '@emmaus/contracts/curated/collections';
 import { useLocalSearchParams } from 'expo-router';
-import BookX from 'lucide-react-native/icons/book-x';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Flame from 'lucide-react-native/icons/flame';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -9,15 +8,13 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
-import { navigateBack } from '@/components/screen/navigateBack';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { SectionTitle } from '@/components/SectionTitle';
-import { SkeletonCards } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import { MissingItemScreen } from '@/core/presentation/components/MissingItemScreen';
 import { openWebLink } from '@/core/presentation/openWebLink';
 import { spacing } from '@/theme';
 
@@ -31,23 +28,7 @@ export function ReadingScreen() {
   const { itemId } = useLocalSearchParams<{ itemId: string }>();
   const items = useCuratedRows('contentItems');
   const item = items?.find(({ id }) => id === itemId);
-  if (item) return <Reading item={item} />;
-  return (
-    <Screen title="Reading">
-      <ScreenScrollView>
-        {items ? (
-          <EmptyState
-            icon={BookX}
-            title="This is no longer here"
-            message="An editor may have removed it."
-            action={{ label: 'Go back', variant: 'secondary', onPress: navigateBack }}
-          />
-        ) : (
-          <SkeletonCards cardCount={1} lineCount={5} />
-        )}
-      </ScreenScrollView>
-    </Screen>
-  );
+  return item ? <Reading item={item} /> : <MissingItemScreen title="Reading" isLoading={!items} />;
 }
 
 function Reading({ item }: { item: ContentItem }) {

@@ -22,16 +22,16 @@ export function SectionGrid() {
   const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingColumnCount));
   return (
     <Card isFlush style={styles.grid}>
-      {HOME_SECTIONS.map(({ label, icon, tone, href }) => (
+      {HOME_SECTIONS.map(({ title, icon, tone, href }) => (
         <Touchable
-          key={label}
-          label={label}
+          key={title}
+          label={title}
           onPress={() => router.navigate(href)}
           style={[styles.tile, { width: `${Math.floor(100 / columnCount)}%` }]}
         >
           <IconTile icon={icon} tone={tone} size={52} />
           <Text variant="tag" align="center">
-            {label}
+            {title}
           </Text>
         </Touchable>
       ))}
