@@ -46,6 +46,11 @@ export function createShareFields(userId: string, position: Position) {
   return { userId, ...roundedPosition, geohash: computeGeohash(roundedPosition), sharing: true };
 }
 
+/** The rules cannot compute a geohash, so a modified client can store one of another position. */
+export function hasMatchingGeohash(share: LocationShare): boolean {
+  return share.geohash === computeGeohash(share);
+}
+
 export function isShareExpired({ updatedAt }: LocationShare, now: number): boolean {
   return now - updatedAt > SHARE_LIFETIME_MS;
 }

@@ -1,1 +1,1 @@
-export {};
+export { findNearbyMembers } from './findNearbyMembers';
