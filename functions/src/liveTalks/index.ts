@@ -1,1 +1,2 @@
-export {};
+export { cancelLiveTalk } from './cancelLiveTalk';
+export { scheduleLiveTalk } from './scheduleLiveTalk';

@@ -1,1 +1,3 @@
-export {};
+export { createPost, deletePost, updatePost } from './postCallables';
+export { createReply, deleteReply } from './replyCallables';
+export { setPostReaction } from './setPostReaction';
