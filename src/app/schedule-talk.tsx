@@ -1,0 +1,1 @@
+export { ScheduleTalkScreen as default } from '@/features/liveTalks/presentation/screens/ScheduleTalkScreen';
