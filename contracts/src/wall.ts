@@ -53,6 +53,14 @@ export type PostContent = z.infer<typeof postContentSchema>;
 export type Post = z.infer<typeof postSchema>;
 export type Reply = z.infer<typeof replySchema>;
 
+export function isSamePostContent(first: PostContent, second: PostContent): boolean {
+  return (
+    first.text === second.text &&
+    first.addressee === second.addressee &&
+    first.isQuestion === second.isQuestion
+  );
+}
+
 /** An announcement is never editable, because it must agree with its live talk. */
 export function canEditPost(
   post: Pick<Post, 'authorId' | 'liveTalkId' | 'createdAt'>,

@@ -2,6 +2,7 @@ import {
   canEditPost,
   createPostContract,
   deletePostContract,
+  isSamePostContent,
   updatePostContract,
 } from '@emmaus/contracts/wall';
 import { FieldValue } from 'firebase-admin/firestore';
@@ -47,11 +48,7 @@ export const updatePost = defineCallable({
           `post ${postId} is over 24 h old or announces a live talk`,
         );
       }
-      const isUnchanged =
-        content.text === post.text &&
-        content.addressee === post.addressee &&
-        content.isQuestion === post.isQuestion;
-      if (isUnchanged) return;
+      if (isSamePostContent(content, post)) return;
       const quota = await requireQuota(transaction, 'interactions', author.id);
 
       quota.recordUse();
