@@ -1,3 +1,5 @@
+import { useRecentDirectChats } from './useDirectChats';
+
 export function useHasUnreadDirectChat(): boolean {
-  return false;
+  return useRecentDirectChats().unreadChats.length > 0;
 }
