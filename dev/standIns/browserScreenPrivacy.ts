@@ -1,3 +1,7 @@
 import type { ScreenPrivacyService } from '@/services/screenPrivacy/screenPrivacy.types';
 
-export const browserScreenPrivacy: ScreenPrivacyService = {};
+/** A browser has neither an app switcher nor an in-app browser. */
+export const browserScreenPrivacy: ScreenPrivacyService = {
+  protectAppSwitcher: () => () => {},
+  closeInAppBrowser() {},
+};

@@ -1,5 +1,5 @@
 import type { ScreenPrivacyService } from '@/services/screenPrivacy/screenPrivacy.types';
 
-export function createFakeScreenPrivacy() {
-  return {} satisfies ScreenPrivacyService;
+export function createFakeScreenPrivacy(): jest.Mocked<ScreenPrivacyService> {
+  return { protectAppSwitcher: jest.fn(() => () => {}), closeInAppBrowser: jest.fn() };
 }

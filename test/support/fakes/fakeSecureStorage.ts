@@ -1,5 +1,11 @@
 import type { SecureStorageService } from '@/services/secureStorage/secureStorage.types';
 
 export function createFakeSecureStorage() {
-  return {} satisfies SecureStorageService;
+  const items = new Map<string, string>();
+  const secureStorage: SecureStorageService = {
+    readItem: async (key) => items.get(key) ?? null,
+    writeItem: async (key, value) => void items.set(key, value),
+    deleteItem: async (key) => void items.delete(key),
+  };
+  return { ...secureStorage, items };
 }
