@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withEntitlementsPlist, withGradleProperties } from 'expo/config-plugins';
 
 const REQUIRED_VARIABLES = [
   'EXPO_PUBLIC_FIREBASE_API_KEY',
@@ -15,6 +16,64 @@ if (missingVariables.length > 0) {
   throw new Error(
     `Missing release configuration: ${missingVariables.join(', ')}. See .env.example.`,
   );
+}
+
+// Libraries declare these. DETECT_SCREEN_CAPTURE must stay: expo-screen-capture registers its
+// callback at start-up, which throws without it.
+const UNUSED_PERMISSIONS = [
+  'android.permission.ACCESS_BACKGROUND_LOCATION',
+  'android.permission.ACCESS_FINE_LOCATION',
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.CAMERA',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
+  'android.permission.RECORD_AUDIO',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
+
+// From ShortcutBadger, a dependency of expo-notifications. The app sets no badge.
+const LAUNCHER_BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
+/** expo-notifications always adds the entitlement, and the app's notifications are all local. */
+function removePushEntitlement(expoConfig: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(expoConfig, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+}
+
+/** Android's default of 6 MB has to hold the curated content and the sign-in together. */
+function raiseStorageLimit(expoConfig: ExpoConfig): ExpoConfig {
+  return withGradleProperties(expoConfig, (mod) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      mod.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '64',
+    );
+    return mod;
+  });
 }
 
 const config: ExpoConfig = {
@@ -42,13 +101,7 @@ const config: ExpoConfig = {
       backgroundColor: '#2B1A52',
     },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: [
-      'android.permission.ACCESS_FINE_LOCATION',
-      'android.permission.CAMERA',
-      'android.permission.RECORD_AUDIO',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-    ],
+    blockedPermissions: [...UNUSED_PERMISSIONS, ...LAUNCHER_BADGE_PERMISSIONS],
   },
   plugins: [
     'expo-router',
@@ -86,4 +139,5 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true },
 };
 
-export default config;
+// A mod that is registered first runs last, so these two see the work of `config.plugins`.
+export default removePushEntitlement(raiseStorageLimit(config));
