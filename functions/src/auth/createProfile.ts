@@ -2,24 +2,19 @@ import { createProfileContract } from '@emmaus/contracts/profile';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { assertMailboxNotSuspended } from './mailbox';
-import { auth, firestore } from '../core/admin';
+import { requireEmail } from './requireEmail';
+import { firestore } from '../core/admin';
 import { requireSignIn } from '../core/authorization';
 import { defineCallable } from '../core/callable';
 import { hashKey } from '../core/keyedHash';
 import { privateProfiles, users } from '../core/profiles';
-import { RefusalError } from '../core/RefusalError';
 
 export const createProfile = defineCallable({
   contract: createProfileContract,
   authorize: requireSignIn,
   options: { secrets: [hashKey] },
   async handle({ displayName, bio, denomination, photoUrl, ageGroup }, caller) {
-    // The ID token of a deleted account stays valid for up to an hour.
-    const [authUser] = (await auth.getUsers([{ uid: caller.id }])).users;
-    if (!authUser?.email) {
-      throw new RefusalError('sign-in-required', 'the Auth user of the caller no longer exists');
-    }
-    await assertMailboxNotSuspended(authUser.email);
+    await assertMailboxNotSuspended(await requireEmail(caller.id));
 
     await firestore.runTransaction(async (transaction) => {
       const isRetry = (await transaction.get(users.doc(caller.id))).exists;

@@ -3,6 +3,7 @@ import { MAX_WRONG_ATTEMPTS_PER_CODE, verifySignInCodeContract } from '@emmaus/c
 
 import { assertMailboxNotSuspended, computeMailboxHash } from './mailbox';
 import { computeCodeHash, getSignInCodeRef, storedCodeSchema } from './signInCodes';
+import { deleteAuthUser, getDeletionRequest } from '../account/deletionRequests';
 import { auth, firestore } from '../core/admin';
 import { allowAnyone } from '../core/authorization';
 import { defineCallable } from '../core/callable';
@@ -41,7 +42,11 @@ function redeemCode(email: string, code: string): Promise<Redemption> {
 /** A suspended member keeps access to the existing account, to export or delete it. */
 async function getOrCreateUserId(email: string): Promise<string> {
   const [existingUser] = (await auth.getUsers([{ email }])).users;
-  if (existingUser) return existingUser.uid;
+  if (existingUser) {
+    const interruptedDeletion = await getDeletionRequest(existingUser.uid);
+    if (!interruptedDeletion) return existingUser.uid;
+    await deleteAuthUser(interruptedDeletion);
+  }
 
   await assertMailboxNotSuspended(email);
   return (await auth.createUser({ email, emailVerified: true })).uid;

@@ -1,1 +1,3 @@
-export {};
+export { deletePasskey, listPasskeys } from './management';
+export { finishPasskeyRegistration, startPasskeyRegistration } from './registration';
+export { finishPasskeySignIn, startPasskeySignIn } from './signIn';
