@@ -1,3 +1,4 @@
-import type { PhotosService } from '@/services/photos/photos.types';
+import { createPhotosService } from '@/services/photos/createPhotosService';
 
-export const browserPhotos: PhotosService = {};
+/** The web builds of the picker and the manipulator return object URLs, and have no cropper. */
+export const browserPhotos = createPhotosService((uri) => URL.revokeObjectURL(uri));

@@ -1,3 +1,6 @@
-import type { PhotosService } from './photos.types';
+import { File } from 'expo-file-system';
 
-export const nativePhotos: PhotosService = {};
+import { createPhotosService } from './createPhotosService';
+
+// The picker and the manipulator both write to the app's cache, never to the photo library.
+export const nativePhotos = createPhotosService((uri) => new File(uri).delete());

@@ -27,7 +27,15 @@ export async function requestSignInCode(backend: Backend, email: string): Promis
 
 export async function signInWithCode(backend: Backend, email: string, code: string): Promise<void> {
   const { customToken } = await callFunction(backend, verifySignInCodeContract, { email, code });
-  await runRequest(() => signInWithCustomToken(backend.auth, customToken));
+  await startSession(backend, customToken);
+}
+
+export async function startSession({ auth }: Backend, customToken: string): Promise<void> {
+  await runRequest(() => signInWithCustomToken(auth, customToken));
+}
+
+export function getSessionEmail({ auth }: Backend): string | undefined {
+  return auth.currentUser?.email ?? undefined;
 }
 
 export function endSession({ auth }: Backend): Promise<void> {

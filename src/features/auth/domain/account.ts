@@ -16,8 +16,10 @@ export function resolveAccount(
   userId: string | null | undefined,
   member: Member | null | undefined,
 ): Account {
-  if (userId === null || member?.status === 'deleted') return { status: 'visitor' };
+  if (userId === null) return { status: 'visitor' };
   if (userId === undefined || member === undefined) return { status: 'loading' };
   if (member === null) return { status: 'needsProfile' };
+  // The session of a deleted account is about to end.
+  if (member.status === 'deleted') return { status: 'loading' };
   return { status: member.status, member };
 }

@@ -9,4 +9,5 @@ export const profileSetupFormSchema = editableProfileSchema.extend({
   hasConsented: z.boolean().pipe(z.literal(true, 'We need your agreement to create an account.')),
 });
 
+export type ProfileInput = z.input<typeof editableProfileSchema>;
 export type ProfileSetup = z.output<typeof profileSetupFormSchema>;

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import { useLiveQuery } from '@/core/presentation/hooks/useLiveQuery';
 import { useStoredValue } from '@/core/presentation/hooks/useStoredValue';
+import { showErrorToast } from '@/core/presentation/showErrorToast';
 import { useServices } from '@/services/ServicesContext';
 import { useSessionStore } from '@/store/session.store';
 
@@ -10,6 +11,7 @@ import {
   createPrivateProfileSource,
   storedMember,
 } from '../data/account.repository';
+import { endSession } from '../data/auth.repository';
 import { resolveAccount } from '../domain/account';
 import { AccountContext, AccountQueryContext } from './hooks/useAccount';
 import { useSessionSync } from './hooks/useSessionSync';
@@ -36,6 +38,13 @@ export function AccountProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (serverMember !== undefined) void updateCachedMember(() => serverMember);
   }, [serverMember, updateCachedMember]);
+
+  // A phone that was away during the deletion finds only that its cached profile no longer exists.
+  const isDeleted =
+    profile.data?.status === 'deleted' || (profile.data === null && cachedMember?.id === userId);
+  useEffect(() => {
+    if (isDeleted) endSession(backend).catch(showErrorToast);
+  }, [backend, isDeleted]);
 
   const member =
     serverMember === undefined && cachedMember && cachedMember.id === userId

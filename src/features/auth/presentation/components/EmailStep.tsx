@@ -10,6 +10,7 @@ import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormFields';
 import { Note } from '@/components/Note';
 import { getErrorMessage } from '@/core/domain/errorMessages';
+import { PasskeySignInButton } from '@/features/passkeys/presentation/components/PasskeySignInButton';
 import { useServices } from '@/services/ServicesContext';
 import { spacing } from '@/theme';
 
@@ -59,6 +60,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
         isBusy={codeRequest.isPending}
         onPress={submitEmail}
       />
+      <PasskeySignInButton />
       <View style={styles.privacyNote}>
         <Note icon={ShieldCheck} iconColor="success">
           Other members never see your email, and our message won’t say what this app is about.

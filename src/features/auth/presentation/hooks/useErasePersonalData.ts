@@ -17,13 +17,17 @@ function clearPersonalQueries(queryClient: QueryClient): void {
 
 /** The returned function never rejects: a step that fails is shown, and the others still run. */
 export function useErasePersonalData(): () => Promise<void> {
-  const { sharing } = useServices();
+  const { notifications, sharing } = useServices();
   const queryClient = useQueryClient();
 
   return useCallback(async () => {
     useSessionStore.setState(({ erasureCount }) => ({ erasureCount: erasureCount + 1 }));
-    const erasures = [eraseStorageScope('personal'), sharing.deleteSharedFiles()];
+    const erasures = [
+      eraseStorageScope('personal'),
+      notifications.cancelAll(),
+      sharing.deleteSharedFiles(),
+    ];
     await Promise.all(erasures.map((erasure) => erasure.catch(showErrorToast)));
     clearPersonalQueries(queryClient);
-  }, [queryClient, sharing]);
+  }, [notifications, queryClient, sharing]);
 }

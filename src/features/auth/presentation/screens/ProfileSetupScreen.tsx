@@ -1,28 +1,25 @@
-import { DENOMINATION_LABELS, denominationSchema } from '@emmaus/contracts/denomination';
-import { BIO_MAX_LENGTH, DISPLAY_NAME_MAX_LENGTH } from '@emmaus/contracts/profile';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { router, useIsFocused } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
-import { useEffect, useState } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useEffect } from 'react';
+import { Controller, FormProvider, useForm, useWatch } from 'react-hook-form';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { FormChipField, FormSelectField, FormTextField } from '@/components/FormFields';
+import { FormChipField } from '@/components/FormFields';
 import { FormScreen } from '@/components/screen/FormScreen';
 import { navigateBack } from '@/components/screen/navigateBack';
+import { useIsPasskeySupported } from '@/features/passkeys/presentation/hooks/useIsPasskeySupported';
 import { useServices } from '@/services/ServicesContext';
 
 import { cancelRegistration, createProfile } from '../../data/account.repository';
 import { profileSetupFormSchema, type ProfileSetup } from '../../domain/profileSetupForm';
 import { ConsentCard } from '../components/ConsentCard';
+import { LeaveSetupDialog } from '../components/LeaveSetupDialog';
+import { ProfileFields } from '../components/ProfileFields';
 import { useAccount } from '../hooks/useAccount';
-
-const DENOMINATION_OPTIONS = denominationSchema.options.map((value) => ({
-  value,
-  label: DENOMINATION_LABELS[value],
-}));
+import { useScrollToSetupError } from '../hooks/useScrollToSetupError';
 
 const AGE_GROUP_OPTIONS = [
   { value: 'adult', label: '18 or older' },
@@ -33,11 +30,14 @@ const AGE_GROUP_OPTIONS = [
 export function ProfileSetupScreen() {
   const { backend } = useServices();
   const { status } = useAccount();
-  const [isDeclining, setIsDeclining] = useState(false);
-  const { control, handleSubmit } = useForm({
+  const isFocused = useIsFocused();
+  const isPasskeySupported = useIsPasskeySupported();
+  const { scrollViewRef, scrollToError, recordDenominationLayout } = useScrollToSetupError();
+  const form = useForm({
     resolver: zodResolver(profileSetupFormSchema),
-    defaultValues: { displayName: '', bio: '', hasConsented: false },
+    defaultValues: { displayName: '', bio: '', photoUrl: null, hasConsented: false },
   });
+  const { control, handleSubmit } = form;
   const isChild = useWatch({ control, name: 'ageGroup' }) === 'child';
 
   const creation = useMutation({
@@ -45,14 +45,18 @@ export function ProfileSetupScreen() {
   });
   const cancellation = useMutation({ mutationFn: () => cancelRegistration(backend) });
 
+  const shouldLeave = isFocused && status !== 'needsProfile' && status !== 'loading';
+  const shouldOfferPasskey = status === 'active' && !creation.isIdle && isPasskeySupported;
   useEffect(() => {
-    if (status !== 'needsProfile' && status !== 'loading') navigateBack();
-  }, [status]);
+    if (!shouldLeave) return;
+    if (shouldOfferPasskey) router.replace('/passkey-offer');
+    else navigateBack();
+  }, [shouldLeave, shouldOfferPasskey]);
 
   return (
     <FormScreen
       title="Your profile"
-      onBack={() => setIsDeclining(true)}
+      scrollViewRef={scrollViewRef}
       footer={
         isChild ? (
           <Button
@@ -64,33 +68,14 @@ export function ProfileSetupScreen() {
           <Button
             label="Join Emmaus"
             isBusy={creation.isPending || creation.isSuccess}
-            onPress={handleSubmit((setup) => creation.mutate(setup))}
+            onPress={handleSubmit((setup) => creation.mutate(setup), scrollToError)}
           />
         )
       }
     >
-      <FormTextField
-        control={control}
-        name="displayName"
-        label="Display name"
-        hint="Every member can see it. A nickname is fine."
-        limit={DISPLAY_NAME_MAX_LENGTH}
-        autoCapitalize="words"
-        autoComplete="off"
-      />
-      <FormTextField
-        control={control}
-        name="bio"
-        label="About you (optional)"
-        limit={BIO_MAX_LENGTH}
-        multiline
-      />
-      <FormSelectField
-        control={control}
-        name="denomination"
-        label="Denomination"
-        options={DENOMINATION_OPTIONS}
-      />
+      <FormProvider {...form}>
+        <ProfileFields onDenominationLayout={recordDenominationLayout} />
+      </FormProvider>
       <FormChipField
         control={control}
         name="ageGroup"
@@ -118,16 +103,7 @@ export function ProfileSetupScreen() {
           )}
         />
       )}
-      <ConfirmDialog
-        title="Leave without joining?"
-        message="We’ll erase your email address and what you entered here. You can keep reading as a visitor."
-        confirmLabel="Erase and leave"
-        cancelLabel="Keep going"
-        isOpen={isDeclining}
-        isBusy={cancellation.isPending}
-        onConfirm={cancellation.mutate}
-        onClose={() => setIsDeclining(false)}
-      />
+      <LeaveSetupDialog />
     </FormScreen>
   );
 }
