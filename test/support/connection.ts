@@ -20,6 +20,9 @@ export const fetchLoopback: typeof fetch = async (input, init) => {
   if (!url.startsWith('http://127.0.0.1:')) {
     throw new TypeError(`url must be on 127.0.0.1; received ${url}`);
   }
-  const sendRequest = () => nodeHost!.fetch(input, { ...init, signal: connection.signal });
+  const headers = new Headers(init?.headers ?? (input instanceof Request ? input.headers : {}));
+  // The Firestore emulator closes idle connections unannounced, which fails the next request on one.
+  headers.set('connection', 'close');
+  const sendRequest = () => nodeHost!.fetch(input, { ...init, headers, signal: connection.signal });
   return interceptor ? interceptor(url, sendRequest) : sendRequest();
 };
