@@ -1,17 +1,24 @@
 const ACCENTS_AND_INVISIBLE_CHARACTERS = /[\u0300-\u036F]|\p{Default_Ignorable_Code_Point}/gu;
 // These scripts put no space between words, so each of their characters is a token.
 const UNSPACED_CHARACTER = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]\p{M}*/gu;
-const TOKEN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
+const SEPARATOR = /[^\p{L}\p{N}\p{M}]\p{M}*/gu;
+const NON_ASCII_RUN = /[\u0080-\uFFFF]+/g;
+const FOLDED_TOKEN = /[a-z0-9\u0080-\uFFFF]+/g;
 
 export type BlockedWordMatcher = (text: string) => boolean;
 
-function tokenizeText(text: string): string[] {
-  const foldedText = text
+/** Leaves only word characters and spaces. */
+function foldNonAsciiRun(run: string): string {
+  return run
     .normalize('NFKD')
-    .toLowerCase()
     .replace(ACCENTS_AND_INVISIBLE_CHARACTERS, '')
+    .replace(SEPARATOR, ' ')
     .replace(UNSPACED_CHARACTER, ' $& ');
-  return foldedText.match(TOKEN) ?? [];
+}
+
+/** Unicode property classes are slow, so they are applied only to the text outside ASCII. */
+function tokenizeText(text: string): string[] {
+  return text.replace(NON_ASCII_RUN, foldNonAsciiRun).toLowerCase().match(FOLDED_TOKEN) ?? [];
 }
 
 /**
