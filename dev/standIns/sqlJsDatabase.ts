@@ -1,11 +1,12 @@
 import type { SqlJsStatic } from 'sql.js';
 
+import { READ_ONLY_PRAGMAS } from '@/services/database/createDatabaseService';
 import type { ReadOnlyDatabase, SqlParameter } from '@/services/database/database.types';
 
 /** sql.js has FTS4 like the phone builds of expo-sqlite, so it runs the same SQL. */
 export function openSqlJsDatabase(sqlJs: SqlJsStatic, bytes: Uint8Array): ReadOnlyDatabase {
   const database = new sqlJs.Database(bytes);
-  database.run('PRAGMA query_only = ON');
+  database.run(READ_ONLY_PRAGMAS);
 
   return {
     async selectRows<Row>(sql: string, parameters?: SqlParameter[]) {

@@ -1,5 +1,8 @@
 import type { DatabaseAsset, DatabaseService, ReadOnlyDatabase } from './database.types';
 
+/** Holding the read lock saves the file system calls that would precede every query. */
+export const READ_ONLY_PRAGMAS = 'PRAGMA query_only = ON; PRAGMA locking_mode = EXCLUSIVE';
+
 /** Caches one connection per asset for the life of the process. */
 export function createDatabaseService(
   openConnection: DatabaseService['openAsset'],

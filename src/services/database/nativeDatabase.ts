@@ -2,7 +2,7 @@ import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { createDatabaseService } from './createDatabaseService';
+import { createDatabaseService, READ_ONLY_PRAGMAS } from './createDatabaseService';
 
 // FTS finalizes its own statements on close; finalizing them beforehand frees them twice.
 const OPEN_OPTIONS = { finalizeUnusedStatementsBeforeClosing: false };
@@ -30,6 +30,6 @@ async function installAsset(asset: Asset): Promise<File> {
 export const nativeDatabase = createDatabaseService(async (asset) => {
   const file = await installAsset(Asset.fromModule(asset));
   const database = await openDatabaseAsync(file.name, OPEN_OPTIONS, file.parentDirectory.uri);
-  await database.execAsync('PRAGMA query_only = ON');
+  await database.execAsync(READ_ONLY_PRAGMAS);
   return { selectRows: (sql, parameters = []) => database.getAllAsync(sql, parameters) };
 });
