@@ -1,0 +1,1 @@
+export { BibleSearchScreen as default } from '@/features/bible/presentation/screens/BibleSearchScreen';
