@@ -11,16 +11,13 @@ import Radio from 'lucide-react-native/icons/radio';
 import type { IconComponent } from '@/components/Icon';
 import type { Tone } from '@/theme';
 
-export const SECTION_TEXTS: Record<
-  ResourceSection,
-  { title: string; subtitle: string; searchLabel: string }
-> = {
-  seek: { title: 'Seek', subtitle: 'Groups that walk with you', searchLabel: 'Search groups' },
-  families: { title: 'Families', subtitle: 'Support at home', searchLabel: 'Search resources' },
-  listen: { title: 'Listen', subtitle: 'Radio and podcasts', searchLabel: 'Search audio' },
-  blogs: { title: 'Blogs', subtitle: 'News and reflection', searchLabel: 'Search blogs' },
-  watch: { title: 'Watch', subtitle: 'Films and talks', searchLabel: 'Search videos' },
-  music: { title: 'Music', subtitle: 'Songs from many places', searchLabel: 'Search music' },
+export const SECTION_TEXTS: Record<ResourceSection, { subtitle: string; searchLabel: string }> = {
+  seek: { subtitle: 'Groups that walk with you', searchLabel: 'Search groups' },
+  families: { subtitle: 'Support at home', searchLabel: 'Search resources' },
+  listen: { subtitle: 'Radio and podcasts', searchLabel: 'Search audio' },
+  blogs: { subtitle: 'News and reflection', searchLabel: 'Search blogs' },
+  watch: { subtitle: 'Films and talks', searchLabel: 'Search videos' },
+  music: { subtitle: 'Songs from many places', searchLabel: 'Search music' },
 };
 
 export const LINK_TYPE_APPEARANCES: Record<
