@@ -1,3 +1,9 @@
-import type { MapService } from './map.types';
+import { Platform } from 'react-native';
 
-export const nativeMap: MapService = {};
+import { NativeMapView } from '@/features/map/presentation/nativeRenderer/NativeMapView';
+
+import type { MapService } from './map.types';
+import { tileMap } from './tileMap';
+
+/** On Android, react-native-maps crashes without a Google key and contacts Google with one. */
+export const nativeMap: MapService = Platform.OS === 'ios' ? { MapView: NativeMapView } : tileMap;

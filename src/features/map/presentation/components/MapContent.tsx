@@ -1,0 +1,78 @@
+import type { Position } from '@emmaus/contracts/geo';
+import { useState } from 'react';
+
+import { Skeleton } from '@/components/Skeleton';
+import { useServices } from '@/services/ServicesContext';
+
+import type { AppMapProps } from './appMap.types';
+import { listControlBoxes, MapControls } from './MapControls';
+import type { MapPin } from '../../domain/map.types';
+import { findRegionCode } from '../../domain/regions';
+import { listViewportTiles } from '../../domain/tiles';
+import { MAX_ZOOM, type Size } from '../../domain/viewport';
+import { useFittedCamera } from '../hooks/useFittedCamera';
+import { useMapCamera } from '../hooks/useMapCamera';
+import { useRegions, useTiles } from '../hooks/useMapData';
+import { usePinMarkers } from '../hooks/usePinMarkers';
+import { useTownMarkers } from '../hooks/useTownMarkers';
+
+/** Region outlines are simplified, and look crude any closer. */
+const REGION_MAX_ZOOM = 6;
+
+/** Decides what the map shows, for whichever renderer draws it. */
+export function MapContent<Pin extends MapPin>({
+  size,
+  ...props
+}: AppMapProps<Pin> & { size: Size }) {
+  const { circle, regions, onPress, isStatic = false } = props;
+  const { MapView } = useServices().map;
+  const maxZoom = regions ? REGION_MAX_ZOOM : MAX_ZOOM;
+
+  const [pressedPosition, setPressedPosition] = useState<Position | null>(null);
+  const fittedCamera = useFittedCamera(props, size, maxZoom);
+  const { camera, requestedCamera, setCamera, requestCamera } = useMapCamera(
+    fittedCamera,
+    pressedPosition,
+  );
+  const viewport = { camera, size };
+
+  const tiles = useTiles(listViewportTiles(viewport));
+  const regionShapes = useRegions(regions?.level);
+  const pinMarkers = usePinMarkers(props, viewport, requestCamera);
+  const townMarkers = useTownMarkers(viewport, {
+    isEnabled: !regions,
+    pinMarkers,
+    controlBoxes: listControlBoxes(size),
+  });
+
+  function handlePress(position: Position) {
+    setPressedPosition(position);
+    onPress?.(position);
+    if (regionShapes) regions?.onSelect(findRegionCode(regionShapes, position, camera.zoom));
+  }
+
+  if (!tiles || (regions && !regionShapes))
+    return <Skeleton height={size.height} borderRadius={0} />;
+  return (
+    <>
+      <MapView
+        viewport={viewport}
+        requestedCamera={requestedCamera}
+        maxZoom={maxZoom}
+        isStatic={isStatic}
+        tiles={tiles}
+        markers={[...townMarkers, ...pinMarkers]}
+        circle={circle}
+        regionLayer={regions && regionShapes && { ...regions, regions: regionShapes }}
+        onCameraChange={setCamera}
+        onPress={handlePress}
+      />
+      <MapControls
+        viewport={viewport}
+        fittedCamera={fittedCamera}
+        maxZoom={maxZoom}
+        onCameraRequest={requestCamera}
+      />
+    </>
+  );
+}

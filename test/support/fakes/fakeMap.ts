@@ -1,5 +1,0 @@
-import type { MapService } from '@/services/map/map.types';
-
-export function createFakeMap() {
-  return {} satisfies MapService;
-}
