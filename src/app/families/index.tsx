@@ -1,0 +1,1 @@
+export { FamiliesScreen as default } from '@/features/initiatives/presentation/screens/FamiliesScreen';

@@ -1,0 +1,12 @@
+export const REGION_TEXTS = {
+  country: {
+    prompt: 'Tap a country',
+    listLink: 'See every country as a list',
+    searchLabel: 'Search countries',
+  },
+  us_state: {
+    prompt: 'Tap a state',
+    listLink: 'See every state as a list',
+    searchLabel: 'Search states',
+  },
+};
