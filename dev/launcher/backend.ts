@@ -26,25 +26,21 @@ interface BackendOptions {
   isConcurrent?: boolean;
 }
 
-function startMailServer(ports: Ports): void {
+function startMailServer(ports: Ports, projectDirectory: string): void {
   const args = [
-    '--ip',
-    '127.0.0.1',
-    '--smtp',
-    `${ports.smtp}`,
-    '--web-ip',
-    '127.0.0.1',
-    '--web',
-    `${ports.inbox}`,
+    '--ip=127.0.0.1',
+    `--smtp=${ports.smtp}`,
+    '--web-ip=127.0.0.1',
+    `--web=${ports.inbox}`,
+    // The default directory is shared, so clearing one inbox would break another backend's delivery.
+    `--mail-directory=${path.join(projectDirectory, 'mail')}`,
+    '--hide-extensions=STARTTLS',
+    '--silent',
   ];
-  startProcess(
-    getPackageBinary('maildev'),
-    [...args, '--hide-extensions', 'STARTTLS', '--silent'],
-    {
-      stdio: ['ignore', 'ignore', 'inherit'],
-      detached: true,
-    },
-  );
+  startProcess(getPackageBinary('maildev'), args, {
+    stdio: ['ignore', 'ignore', 'inherit'],
+    detached: true,
+  });
 }
 
 function startFirebaseCli(args: string[], projectDirectory: string, logPath: string): ChildProcess {
@@ -97,7 +93,7 @@ export async function startBackend({
   await bundler.rebuild();
   await bundler.watch();
 
-  startMailServer(ports);
+  startMailServer(ports, projectDirectory);
   const logPath = path.join(projectDirectory, 'emulators.log');
   const args = ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID];
   if (!isConcurrent) args.push('--inspect-functions', `${ports.inspector}`);
