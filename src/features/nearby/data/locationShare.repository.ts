@@ -1,14 +1,14 @@
 import type { Position } from '@emmaus/contracts/geo';
-import { createShareFields, locationShareSchema } from '@emmaus/contracts/nearby';
+import { createShareFields } from '@emmaus/contracts/nearby';
 import {
   doc,
+  getDocFromServer,
   runTransaction,
   serverTimestamp,
   type Firestore,
   type Transaction,
 } from 'firebase/firestore';
 
-import { createDocumentSource } from '@/core/data/liveSource';
 import { runRequest } from '@/core/data/request';
 import { defineStoredValue } from '@/core/data/storage';
 import type { Backend } from '@/services/backend';
@@ -17,7 +17,7 @@ import { INITIAL_SHARING_STATE, sharingStateSchema } from '../domain/sharingStat
 
 export const locationShareKeys = {
   refresh: ['locationShare', 'refresh'],
-  row: (userId: string) => ['locationShare', 'row', userId],
+  row: ['locationShare', 'row'],
 };
 
 export const storedSharingState = defineStoredValue(
@@ -27,24 +27,20 @@ export const storedSharingState = defineStoredValue(
   INITIAL_SHARING_STATE,
 );
 
-const lastWrites = new WeakMap<Firestore, Promise<void>>();
+// Writes are transactions, because the SDK queues `setDoc` while offline and sends it later.
+const WITHOUT_RETRY = { maxAttempts: 1 };
+
+/** Uploads that the server has not answered. One that has timed out can still arrive there. */
+const pendingUploadsByUserId = new Map<string, Set<Promise<void>>>();
+
+function getPendingUploads(userId: string): Set<Promise<void>> {
+  const pendingUploads = pendingUploadsByUserId.get(userId) ?? new Set();
+  pendingUploadsByUserId.set(userId, pendingUploads);
+  return pendingUploads;
+}
 
 function getShareRef(firestore: Firestore, userId: string) {
   return doc(firestore, 'locationShares', userId);
-}
-
-/**
- * Uses a transaction, because the SDK queues `setDoc` while offline and sends it later. Each write
- * waits for the previous one, even past its timeout, so a slow upload cannot follow a deletion.
- */
-function runWrite(firestore: Firestore, write: (transaction: Transaction) => Promise<void>) {
-  return runRequest(() => {
-    const result = Promise.allSettled([lastWrites.get(firestore)]).then(() =>
-      runTransaction(firestore, write, { maxAttempts: 1 }),
-    );
-    lastWrites.set(firestore, result);
-    return result;
-  });
 }
 
 /** Sends the rounded `position`, unless `signal` is aborted before the commit. */
@@ -54,8 +50,8 @@ export function uploadLocationShare(
   position: Position,
   signal: AbortSignal,
 ): Promise<void> {
-  const shareRef = getShareRef(firestore, userId);
-  return runWrite(firestore, async (transaction) => {
+  async function writeShare(transaction: Transaction) {
+    const shareRef = getShareRef(firestore, userId);
     // The read makes the server refuse a commit that arrives after the row was deleted.
     await transaction.get(shareRef);
     if (signal.aborted) return;
@@ -63,19 +59,30 @@ export function uploadLocationShare(
       ...createShareFields(userId, position),
       updatedAt: serverTimestamp(),
     });
+  }
+
+  return runRequest(() => {
+    const upload = runTransaction(firestore, writeShare, WITHOUT_RETRY);
+    getPendingUploads(userId).add(upload);
+    return upload.finally(() => getPendingUploads(userId).delete(upload));
   });
 }
 
+/** Resolves once the row is deleted and no earlier upload can create it again. */
 export function deleteLocationShare({ firestore }: Backend, userId: string): Promise<void> {
-  return runWrite(firestore, async (transaction) => {
+  async function deleteShare(transaction: Transaction) {
     transaction.delete(getShareRef(firestore, userId));
+  }
+
+  return runRequest(async () => {
+    const pendingUploads = [...getPendingUploads(userId)];
+    await runTransaction(firestore, deleteShare, WITHOUT_RETRY);
+    if (pendingUploads.length === 0) return;
+    await Promise.allSettled(pendingUploads);
+    await runTransaction(firestore, deleteShare, WITHOUT_RETRY);
   });
 }
 
-export function createOwnShareSource({ firestore }: Backend, userId: string) {
-  return createDocumentSource(
-    locationShareKeys.row(userId),
-    getShareRef(firestore, userId),
-    locationShareSchema,
-  );
+export async function hasLocationShare({ firestore }: Backend, userId: string): Promise<boolean> {
+  return (await runRequest(() => getDocFromServer(getShareRef(firestore, userId)))).exists();
 }

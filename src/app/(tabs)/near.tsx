@@ -1,0 +1,1 @@
+export { FriendsNearScreen as default } from '@/features/nearby/presentation/screens/FriendsNearScreen';
