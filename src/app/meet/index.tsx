@@ -1,0 +1,1 @@
+export { GroupListScreen as default } from '@/features/meetups/presentation/screens/GroupListScreen';

@@ -1,0 +1,1 @@
+export { OwnProposalsScreen as default } from '@/features/meetups/presentation/screens/OwnProposalsScreen';

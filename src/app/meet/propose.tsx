@@ -1,0 +1,1 @@
+export { ProposeGroupScreen as default } from '@/features/meetups/presentation/screens/ProposeGroupScreen';
