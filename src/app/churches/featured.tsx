@@ -1,0 +1,1 @@
+export { FeaturedChurchesScreen as default } from '@/features/churches/presentation/screens/FeaturedChurchesScreen';

@@ -1,0 +1,1 @@
+export { ChurchDirectoryScreen as default } from '@/features/churches/presentation/screens/ChurchDirectoryScreen';
