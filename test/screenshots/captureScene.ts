@@ -1,4 +1,4 @@
-import type { Browser, BrowserContextOptions } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 
 import { findAccessibilityViolations } from './accessibility';
 import type { Scene } from './scene.types';
@@ -13,8 +13,8 @@ export interface CaptureContext {
   browser: Browser;
   admin: Admin;
   variant: Variant;
-  /** The browser storage of each member who has signed in since the demo data was loaded. */
-  storageStates: Map<DemoMemberName, BrowserContextOptions['storageState']>;
+  /** The localStorage, as JSON, of each member who has signed in since the demo data was loaded. */
+  storageStates: Map<DemoMemberName, string>;
 }
 
 async function getStorageState({ browser, storageStates }: CaptureContext, member: DemoMemberName) {
@@ -22,10 +22,17 @@ async function getStorageState({ browser, storageStates }: CaptureContext, membe
     const page = await openPhonePage(browser);
     await page.goto('/sign-in');
     await signInByEmail(page, DEMO_MEMBERS[member].email);
-    storageStates.set(member, await page.context().storageState());
+    storageStates.set(member, await page.evaluate<string>('JSON.stringify(localStorage)'));
     await page.context().close();
   }
   return storageStates.get(member);
+}
+
+/** Runs in the page itself, because Playwright's `storageState` can be lost on a loaded machine. */
+function restoreStorage(page: Page, storageJson: string | undefined) {
+  return page.addInitScript(
+    `if (!sessionStorage.isRestored) Object.assign(localStorage, ${storageJson}); sessionStorage.isRestored = true;`,
+  );
 }
 
 /** Writes `<outputPrefix>.<theme>.png`. A scene that fails is captured too, and its problems are returned. */
@@ -36,12 +43,12 @@ export async function captureScene(context: CaptureContext, scene: Scene, output
     deviceScaleFactor: 2,
     reducedMotion: 'reduce',
     isFirstRun: scene.isFirstRun,
-    storageState: scene.member && (await getStorageState(context, scene.member)),
   });
   const problems: string[] = [];
   page.on('pageerror', (error) => problems.push(`uncaught error: ${error.message}`));
 
   try {
+    if (scene.member) await restoreStorage(page, await getStorageState(context, scene.member));
     await setFontScale(page, variant.fontScale);
     await scene.arrange?.(page, admin);
     await page.goto(scene.path);
