@@ -10,6 +10,7 @@ import { AccountProvider } from '@/features/auth/presentation/AccountProvider';
 import { CuratedContentSync } from '@/features/content/presentation/CuratedContentSync';
 import { ReminderSync } from '@/features/liveTalks/presentation/ReminderSync';
 import { LocationShareSync } from '@/features/nearby/presentation/LocationShareSync';
+import { NewsFeedSync } from '@/features/newsFeed/presentation/NewsFeedSync';
 import { WelcomeGate } from '@/features/welcome/presentation/WelcomeGate';
 
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
@@ -36,6 +37,7 @@ export function RootLayout() {
           <QueryProvider>
             <AccountProvider>
               <CuratedContentSync />
+              <NewsFeedSync />
               <LocationShareSync />
               <AppLockGate>
                 <AudioProvider>
