@@ -1,0 +1,1 @@
+export { ContentFormScreen as default } from '@/features/editor/presentation/screens/ContentFormScreen';
