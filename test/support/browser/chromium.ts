@@ -25,6 +25,13 @@ export function launchChromium(): Promise<Browser> {
   });
 }
 
+/** Sets a phone's safe areas. Every session must, because one without them clears them on navigation. */
+export async function openDevToolsSession(page: Page) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 44, bottom: 24 } });
+  return devTools;
+}
+
 interface PhoneOptions extends BrowserContextOptions {
   isFirstRun?: boolean;
 }
@@ -49,8 +56,7 @@ export async function openPhonePage(
     await context.addInitScript("localStorage.setItem('device/hasSeenWelcome', 'true')");
 
   const page = await context.newPage();
-  const devTools = await context.newCDPSession(page);
-  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 44, bottom: 24 } });
+  await openDevToolsSession(page);
   return page;
 }
 
