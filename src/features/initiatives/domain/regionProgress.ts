@@ -33,7 +33,7 @@ export interface RegionProgress extends Pick<InitiativeStatus, 'since' | 'note'>
   status: RegionStatus;
 }
 
-/** Every country or US state, sorted by name, with its status under `initiative`. */
+/** Every country or US state with its status under `initiative`: by name, and those with no data last. */
 export function listRegionProgress(
   initiative: Pick<Initiative, 'id' | 'regionLevel'>,
   statusRows: readonly InitiativeStatus[],
@@ -44,7 +44,7 @@ export function listRegionProgress(
       .map((row) => [row.regionCode, row]),
   );
   const options = initiative.regionLevel === 'country' ? COUNTRY_OPTIONS : US_STATE_OPTIONS;
-  return options.map(({ value: code, label: name }) => {
+  const regions = options.map(({ value: code, label: name }): RegionProgress => {
     const row = rowsByCode.get(code);
     return {
       code,
@@ -54,6 +54,10 @@ export function listRegionProgress(
       note: row?.note ?? null,
     };
   });
+  return [
+    ...regions.filter(({ status }) => status !== 'unknown'),
+    ...regions.filter(({ status }) => status === 'unknown'),
+  ];
 }
 
 /** Other names that people type for a country. */

@@ -14,8 +14,9 @@ export interface Town {
   position: Position;
 }
 
-export interface TownLabel extends Town, Size {
+export interface TownLabel extends Town {
   key: string;
+  size: Size;
 }
 
 /** A rectangle of the view, given by its center. */
@@ -25,9 +26,21 @@ const LABEL_HEIGHT = 16;
 /** Slightly above the average of the label font. */
 const CHARACTER_WIDTH = 7;
 /** Keeps the map sparse, so that pins stand out. */
-const LABEL_GAP = 22;
-/** A label under a pin moves down or up by this much. */
-const PIN_CLEARANCE = 32;
+const LABEL_GAP = 16;
+/** How far a label's edge moves from its town to clear a pin there. */
+const PIN_CLEARANCE = 24;
+/** Where a label is tried, in order: on its town, below, above, to each side, then diagonally. */
+const PLACEMENTS = [
+  [0, 0],
+  [0, 1],
+  [0, -1],
+  [-1, 0],
+  [1, 0],
+  [-0.6, 0.8],
+  [0.6, 0.8],
+  [-0.6, -0.8],
+  [0.6, -0.8],
+] as const;
 
 function isOverlapping(first: ScreenBox, second: ScreenBox, gap = 0): boolean {
   return (
@@ -40,7 +53,19 @@ function isInside({ x, y, width, height }: ScreenBox, size: Size): boolean {
   return Math.min(x, size.width - x) >= width / 2 && Math.min(y, size.height - y) >= height;
 }
 
-/** Labels `towns` in order, and skips each that would be cut off or touch another label, a pin or a control. */
+function listPlacements({ x, y, width, height }: ScreenBox): ScreenBox[] {
+  return PLACEMENTS.map(([directionX, directionY]) => ({
+    x: x + directionX * (width / 2 + PIN_CLEARANCE),
+    y: y + directionY * (height / 2 + PIN_CLEARANCE),
+    width,
+    height,
+  }));
+}
+
+/**
+ * Labels `towns` in order. A label moves aside for a pin, and is dropped if it would be cut off,
+ * lie under a control or crowd an earlier label.
+ */
 export function selectLabels(
   towns: readonly Town[],
   viewport: Viewport,
@@ -48,26 +73,26 @@ export function selectLabels(
 ): TownLabel[] {
   const labels: TownLabel[] = [];
   const labelBoxes: ScreenBox[] = [];
+  const isUnderPin = (box: ScreenBox) => pinBoxes.some((pinBox) => isOverlapping(box, pinBox));
+  const isFree = (box: ScreenBox) =>
+    isInside(box, viewport.size) &&
+    !isUnderPin(box) &&
+    !controlBoxes.some((controlBox) => isOverlapping(box, controlBox)) &&
+    !labelBoxes.some((labelBox) => isOverlapping(box, labelBox, LABEL_GAP));
+
   for (const { name, position } of towns) {
-    const { x, y } = getScreenPoint(viewport, projectPosition(position));
     const size = { width: (name.length + 2) * CHARACTER_WIDTH, height: LABEL_HEIGHT };
-    const box = [0, PIN_CLEARANCE, -PIN_CLEARANCE]
-      .map((offset) => ({ x, y: y + offset, ...size }))
-      .find((candidate) => !pinBoxes.some((pinBox) => isOverlapping(candidate, pinBox)));
-    if (
-      !box ||
-      !isInside(box, viewport.size) ||
-      controlBoxes.some((controlBox) => isOverlapping(box, controlBox)) ||
-      labelBoxes.some((labelBox) => isOverlapping(box, labelBox, LABEL_GAP))
-    ) {
-      continue;
-    }
+    const centeredBox = { ...getScreenPoint(viewport, projectPosition(position)), ...size };
+    const box = (isUnderPin(centeredBox) ? listPlacements(centeredBox) : [centeredBox]).find(
+      isFree,
+    );
+    if (!box) continue;
     labelBoxes.push(box);
     labels.push({
       key: `${position.lat},${position.lng}`,
       name,
       position: unprojectPoint(getWorldPoint(viewport, box)),
-      ...size,
+      size,
     });
   }
   return labels;

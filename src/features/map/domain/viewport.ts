@@ -132,8 +132,3 @@ export function getViewportBounds(viewport: Viewport, margin = 0): Bounds {
     unprojectPoint(getWorldPoint(viewport, { x: width + margin, y: height + margin })),
   ]);
 }
-
-/** The integer zoom for clusters and labels. MapKit can settle slightly short of a requested zoom. */
-export function getZoomLevel({ camera }: Viewport): number {
-  return Math.floor(camera.zoom + 0.1);
-}

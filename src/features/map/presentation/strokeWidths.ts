@@ -1,2 +1,2 @@
 /** In points, for both renderers. */
-export const STROKE_WIDTHS = { region: 0.5, selectedRegion: 2, circle: 1.5 };
+export const STROKE_WIDTHS = { region: 0.5, selectedRegion: 1.6, circle: 1.5 };

@@ -73,11 +73,11 @@ export function ProgressView() {
           onPress={() => router.push(`/families/${initiative.id}`)}
         />
       </Card>
+      <AsOfNote asOf={initiative.asOf} />
       <SectionTitle>About this map</SectionTitle>
       <Text variant="bodySmall" color="textSecondary">
         {initiative.description}
       </Text>
-      <AsOfNote asOf={initiative.asOf} />
     </>
   );
 }

@@ -56,7 +56,7 @@ export function RegionListScreen() {
   }
 
   return (
-    <Screen title={initiative.name}>
+    <Screen title={REGION_TEXTS[initiative.regionLevel].listTitle} subtitle={initiative.name}>
       <ScreenList
         data={matches}
         keyExtractor={({ code }) => code}

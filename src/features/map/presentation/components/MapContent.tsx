@@ -46,7 +46,7 @@ export function MapContent<Pin extends MapPin>({
   });
 
   function handlePress(position: Position) {
-    setPressedPosition(position);
+    if (onPress) setPressedPosition(position);
     onPress?.(position);
     if (regionShapes) regions?.onSelect(findRegionCode(regionShapes, position, camera.zoom));
   }

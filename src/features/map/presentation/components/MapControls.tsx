@@ -49,7 +49,9 @@ function MapButton({ icon, label, isDisabled = false, onPress }: MapButtonProps)
   return (
     <Touchable label={label} disabled={isDisabled} onPress={() => onPress()} style={styles.target}>
       <View style={styles.button}>
-        <Icon icon={icon} color={isDisabled ? 'borderStrong' : 'text'} size={18} />
+        <View style={isDisabled && styles.disabled}>
+          <Icon icon={icon} size={18} />
+        </View>
       </View>
     </Touchable>
   );
@@ -124,7 +126,10 @@ const useStyles = createThemedStyles(({ colors, scheme }) => ({
     height: layout.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
+    // On Android, a touch passes through a view with no background drawable to the map's gestures.
+    borderRadius: radii.pill,
   },
+  disabled: { opacity: 0.35 },
   button: {
     padding: spacing.sm,
     backgroundColor: colors.surfaceRaised,

@@ -11,7 +11,7 @@ const PIN_PADDING = { width: 72, height: 42 };
 /** A single pin shows with its surroundings, and leaves room to zoom in. */
 const ZOOM_HEADROOM = 1.5;
 
-interface MapContent {
+interface FitTargets {
   focus?: MapFocus;
   circle?: MapCircle;
   pins?: readonly MapPin[];
@@ -19,7 +19,7 @@ interface MapContent {
 
 /** The camera that shows `focus`, else `circle`, else `pins`, else the world. */
 export function useFittedCamera(
-  { focus, circle, pins = [] }: MapContent,
+  { focus, circle, pins = [] }: FitTargets,
   size: Size,
   maxZoom: number,
 ): Camera {

@@ -7,7 +7,7 @@ import { readRegions, readTowns } from '../../data/places.repository';
 import { readTiles } from '../../data/tile.repository';
 import { getTileId, type TileAddress } from '../../domain/assetFormat';
 import type { RegionLevel } from '../../domain/map.types';
-import { getViewportBounds, getZoomLevel, type Viewport } from '../../domain/viewport';
+import { getViewportBounds, type Viewport } from '../../domain/viewport';
 
 /** The data is bundled, so it never goes stale. An error goes to the boundary in `AppMap`. */
 const BUNDLED_QUERY = { staleTime: Infinity, throwOnError: true, structuralSharing: false };
@@ -32,7 +32,7 @@ export function useTiles(addresses: TileAddress[]) {
 export function useTowns(viewport: Viewport, isEnabled: boolean) {
   const { database } = useServices();
   const bounds = getViewportBounds(viewport);
-  const zoomLevel = getZoomLevel(viewport);
+  const zoomLevel = Math.round(viewport.camera.zoom);
   return useQuery({
     ...VIEWPORT_QUERY,
     queryKey: createMapKey('towns', bounds, zoomLevel),

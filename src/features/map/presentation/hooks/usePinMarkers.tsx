@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import type { MapMarker } from '@/services/map/map.types';
 
-import { createClusterIndex, type PinCluster } from '../../domain/clusters';
+import { createPinClusterer, type PinCluster } from '../../domain/clusters';
 import type { MapPin } from '../../domain/map.types';
 import { projectPosition } from '../../domain/projection';
 import { clampCamera, MAX_ZOOM, type Camera, type Viewport } from '../../domain/viewport';
@@ -15,12 +15,12 @@ export function usePinMarkers<Pin extends MapPin>(
   viewport: Viewport,
   requestCamera: (camera: Camera) => void,
 ): MapMarker[] {
-  const index = useMemo(() => createClusterIndex(pins ?? []), [pins]);
-  const visible = index.query(viewport);
+  const clusterPins = useMemo(() => createPinClusterer(pins ?? []), [pins]);
+  const visible = clusterPins(viewport);
 
-  function openCluster(cluster: PinCluster) {
-    const camera = { ...projectPosition(cluster.position), zoom: index.getExpansionZoom(cluster) };
-    if (camera.zoom > MAX_ZOOM && onClusterPress) onClusterPress(index.listPins(cluster));
+  function openCluster(cluster: PinCluster<Pin>) {
+    const camera = { ...projectPosition(cluster.position), zoom: cluster.getExpansionZoom() };
+    if (camera.zoom > MAX_ZOOM && onClusterPress) onClusterPress(cluster.listPins());
     else requestCamera(clampCamera({ camera, size: viewport.size }, MAX_ZOOM));
   }
 
@@ -35,7 +35,7 @@ export function usePinMarkers<Pin extends MapPin>(
     onPress: onPinPress && (() => onPinPress(pin)),
   }));
   const clusterMarkers = visible.clusters.map((cluster) => ({
-    key: `cluster-${cluster.clusterId}`,
+    key: `cluster-${cluster.key}`,
     position: cluster.position,
     size: PIN_FRAME_SIZE,
     element: (

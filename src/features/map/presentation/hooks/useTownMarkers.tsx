@@ -28,7 +28,7 @@ export function useTownMarkers(
     ...PIN_RING_SIZE,
   }));
   return selectLabels(towns, viewport, { pinBoxes, controlBoxes }).map(
-    ({ key, name, position, ...size }) => ({
+    ({ key, name, position, size }) => ({
       key: `town-${key}`,
       position,
       size,

@@ -60,13 +60,17 @@ function RegionShapes({
       strokeLinejoin="round"
     >
       <RegionFills paths={paths} getFill={getFill} />
-      {!!selectedPath && (
-        <Path
-          d={selectedPath}
-          fill="none"
-          stroke={colors.text}
-          strokeWidth={STROKE_WIDTHS.selectedRegion / scale}
-        />
+      {!!selectedCode && !!selectedPath && (
+        <>
+          {/* The fill covers the inner half of the stroke, which would hide a region as small as Malta. */}
+          <Path
+            d={selectedPath}
+            fill="none"
+            stroke={colors.text}
+            strokeWidth={(2 * STROKE_WIDTHS.selectedRegion) / scale}
+          />
+          <Path d={selectedPath} fill={getFill(selectedCode)} fillRule="evenodd" stroke="none" />
+        </>
       )}
     </G>
   );
