@@ -6,7 +6,7 @@ import initSqlJs, { type Database } from 'sql.js';
 import { writeCountryTables } from './countryTables';
 import { buildRegionNames } from './regionNames';
 import { writeRegionTable } from './regionTable';
-import { readTowns } from './sources';
+import { readSourceTowns } from './sources';
 import { writeTileTables } from './tileTables';
 import { writeTownTable } from './townTable';
 import { CommandError, runCommand } from '../runCommand';
@@ -26,12 +26,12 @@ const ASSET_BUILDERS: Record<string, () => Promise<Uint8Array | string>> = {
   'region-names.json': async () => `${JSON.stringify(buildRegionNames(), null, 2)}\n`,
   'places.db': () =>
     buildDatabase((database) => {
-      const towns = readTowns();
+      const towns = readSourceTowns();
       writeTownTable(database, towns);
       writeRegionTable(database);
       writeCountryTables(database, towns);
     }),
-  'tiles.db': () => buildDatabase((database) => writeTileTables(database, readTowns())),
+  'tiles.db': () => buildDatabase((database) => writeTileTables(database, readSourceTowns())),
 };
 
 runCommand(async () => {

@@ -10,8 +10,9 @@ import {
 } from '@/features/map/domain/assetFormat';
 import { getCellPoint, measureDistance } from '@/features/map/domain/countryOutlines';
 
+import { getCountryCode } from './countryCodes';
 import { listPlanarPolygons } from './polygons';
-import { getCountryCode, readPackageJson, type Atlas, type SourceTown } from './sources';
+import { readPackageJson, type Atlas, type SourceTown } from './sources';
 
 /** The rings of each country code in one cell. */
 type Cell = Map<string, number[][]>;

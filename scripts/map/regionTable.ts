@@ -6,9 +6,10 @@ import { presimplify, simplify, sphericalTriangleArea } from 'topojson-simplify'
 
 import { MAX_LATITUDE } from '@/features/map/domain/projection';
 
+import { getCountryCode } from './countryCodes';
 import { listPlanarPolygons } from './polygons';
 import { buildRegionNames } from './regionNames';
-import { getCountryCode, readPackageJson, type Atlas } from './sources';
+import { readPackageJson, type Atlas } from './sources';
 
 type Polygon = Coordinates[][];
 

@@ -4,7 +4,9 @@ import { pressButton } from '../../support/browser/chromium';
 import type { Scene } from '../scene.types';
 
 async function getRegionCenter(page: Page, regionCode: string) {
-  const box = await page.getByTestId(`region-${regionCode}`).boundingBox();
+  const region = await page.getByTestId(`region-${regionCode}`).elementHandle();
+  await region?.waitForElementState('stable');
+  const box = await region?.boundingBox();
   if (!box) throw new Error(`regionCode ${regionCode} is not drawn`);
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
@@ -50,8 +52,11 @@ export const scenes: Scene[] = [
   },
   {
     name: 'state',
-    path: '/families?initiativeId=conversion-therapy-minors-us&selectedCode=US-CO',
-    act: (page) => getRegionCenter(page, 'US-CO'),
+    path: '/families',
+    async act(page) {
+      await page.getByRole('radio', { name: /conversion therapy/ }).click();
+      await pressRegion(page, 'US-CO');
+    },
     expectedText: 'Since March 31, 2026',
   },
   { name: 'list', path: '/families/marriage-equality-world', expectedText: 'Andorra' },
