@@ -1,6 +1,6 @@
 import { NEWS_FEED_PATH, type NewsFeed } from '@emmaus/contracts/newsFeed';
 import { HOUR_MS } from '@emmaus/contracts/time';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { readStoredValue, writeStoredValue } from '@/core/data/storage';
@@ -10,7 +10,6 @@ import { admin } from '../support/admin';
 import { createFakeDevice } from '../support/fakes/fakeDevice';
 import { press, pullToRefresh } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { waitUntil } from '../support/waitUntil';
 
 function createFeed(text: string): NewsFeed {
   const item = { id: text, title: null, text, postedAt: null, url: 'https://example.org/1' };
@@ -69,7 +68,7 @@ describe('the news feed', () => {
 
     await renderApp('/');
 
-    await waitUntil(async () => (await readStoredValue(storedNewsFeed))?.items[0]?.text === 'Compline');
+    await waitFor(async () => expect(await readStoredValue(storedNewsFeed)).toMatchObject(createFeed('Compline')));
   });
 
   it('keeps the cached posts when a refresh fails', async () => {

@@ -5,6 +5,13 @@ import type { AudioService, PlaybackState } from './audio.types';
 // An item's own title could out the listener on the lock screen or on a car's display.
 const LOCK_SCREEN_METADATA = { title: 'Emmaus' };
 
+const AUDIO_MODE = {
+  playsInSilentMode: true,
+  shouldPlayInBackground: true,
+  // Lock-screen controls require this value.
+  interruptionMode: 'doNotMix',
+} as const;
+
 function getPlaybackState(status: AudioStatus, isPauseRequested: boolean): PlaybackState {
   if (status.error) return 'failed';
   // Both platforms go on buffering after a pause.
@@ -14,13 +21,8 @@ function getPlaybackState(status: AudioStatus, isPauseRequested: boolean): Playb
 
 export const nativeAudio: AudioService = {
   startPlayback({ url, startSeconds, onStatus }) {
-    // Lock-screen controls require `doNotMix`.
-    void setAudioModeAsync({
-      playsInSilentMode: true,
-      shouldPlayInBackground: true,
-      interruptionMode: 'doNotMix',
-    });
-    const player = createAudioPlayer({ uri: url });
+    // By default iOS deactivates the session 100 ms after a pause, even if the next item is buffering.
+    const player = createAudioPlayer({ uri: url }, { keepAudioSessionActive: true });
     let hasLoaded = false;
     let isLive = false;
     let isPauseRequested = false;
@@ -53,23 +55,33 @@ export const nativeAudio: AudioService = {
       });
     });
 
-    // Without the controls, Android stops background playback after about 3 minutes.
-    showLockScreenControls();
-    player.play();
-
-    return {
-      play() {
-        isPauseRequested = false;
+    async function play(): Promise<void> {
+      isPauseRequested = false;
+      try {
+        await setAudioModeAsync(AUDIO_MODE);
+        if (isPauseRequested) return;
+        // Without the controls, Android stops background playback after about 3 minutes.
+        showLockScreenControls();
         player.play();
-      },
-      pause() {
-        isPauseRequested = true;
-        player.pause();
-      },
+      } catch {
+        // iOS refuses to activate the audio session during a phone call.
+        onStatus({ state: 'failed', positionSeconds: 0, durationSeconds: 0, isLive });
+      }
+    }
+
+    function pause(): void {
+      isPauseRequested = true;
+      player.pause();
+    }
+
+    void play();
+    return {
+      play,
+      pause,
       seekTo: (positionSeconds) => void player.seekTo(positionSeconds),
       release() {
         subscription.remove();
-        player.pause();
+        pause();
         player.clearLockScreenControls();
         player.remove();
         player.release();

@@ -28,7 +28,7 @@ export const WELCOME_SLIDES: WelcomeSlide[] = [
   {
     title: 'You don’t walk alone',
     message:
-      'Emmaus is a free home for LGBTQ Catholics and Christians, with words of hope, prayers and the Bible for wherever you are on the road.',
+      'Emmaus is a free home for LGBTQ Catholics and Christians: hope, prayer and company, wherever you are on the road.',
     cornerIcons: [Sunrise, BookOpen, Flame, Compass],
   },
   {

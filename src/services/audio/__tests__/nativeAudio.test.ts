@@ -19,10 +19,11 @@ jest.mock('expo-audio', () => ({
 
 const PLAYING_STATUS = { isLoaded: true, playing: true, isLive: false, duration: 200 };
 
-function startPlayback(startSeconds = 0) {
+async function startPlayback(startSeconds = 0) {
   const onStatus = jest.fn();
   const url = 'https://example.org/a.mp3';
   const playback = nativeAudio.startPlayback({ url, startSeconds, onStatus });
+  await new Promise(setImmediate);
   return { playback, getLastStatus: () => onStatus.mock.lastCall[0] };
 }
 
@@ -32,22 +33,22 @@ function emitNativeStatus(overrides: Partial<AudioStatus> = {}) {
 
 beforeEach(() => jest.clearAllMocks());
 
-it('names only the app on the lock screen', () => {
-  startPlayback();
+it('names only the app on the lock screen', async () => {
+  await startPlayback();
 
   expect(mockPlayer.setActiveForLockScreen.mock.lastCall[1]).toEqual({ title: 'Emmaus' });
 });
 
-it('ignores the live flag of a source that has not loaded', () => {
-  const { getLastStatus } = startPlayback();
+it('ignores the live flag of a source that has not loaded', async () => {
+  const { getLastStatus } = await startPlayback();
 
   emitNativeStatus({ isLoaded: false, isLive: true });
 
   expect(getLastStatus()).toMatchObject({ state: 'buffering', isLive: false });
 });
 
-it('removes seeking from the lock screen for a live stream', () => {
-  startPlayback();
+it('removes seeking from the lock screen for a live stream', async () => {
+  await startPlayback();
 
   emitNativeStatus({ isLive: true });
 
@@ -58,8 +59,8 @@ it('removes seeking from the lock screen for a live stream', () => {
   });
 });
 
-it('reports a paused player that is still buffering as paused', () => {
-  const { playback, getLastStatus } = startPlayback();
+it('reports a paused player that is still buffering as paused', async () => {
+  const { playback, getLastStatus } = await startPlayback();
 
   playback.pause();
   emitNativeStatus({ isBuffering: true, playing: false });
@@ -67,8 +68,8 @@ it('reports a paused player that is still buffering as paused', () => {
   expect(getLastStatus().state).toBe('paused');
 });
 
-it('seeks to the start position once, after loading', () => {
-  startPlayback(42);
+it('seeks to the start position once, after loading', async () => {
+  await startPlayback(42);
 
   emitNativeStatus({ isLoaded: false });
   emitNativeStatus();
@@ -77,10 +78,20 @@ it('seeks to the start position once, after loading', () => {
   expect(mockPlayer.seekTo.mock.calls).toEqual([[42]]);
 });
 
-it('rewinds a recording that has finished', () => {
-  startPlayback();
+it('rewinds a recording that has finished', async () => {
+  await startPlayback();
 
   emitNativeStatus({ didJustFinish: true, playing: false });
 
   expect(mockPlayer.seekTo.mock.calls).toEqual([[0]]);
+});
+
+it('reports a failure when the audio session is refused', async () => {
+  mockPlayer.play.mockImplementationOnce(() => {
+    throw new Error('session activation failed');
+  });
+
+  const { getLastStatus } = await startPlayback();
+
+  expect(getLastStatus().state).toBe('failed');
 });

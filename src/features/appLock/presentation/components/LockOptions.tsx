@@ -51,7 +51,7 @@ export function LockOptions({ onToggle, onChangePin }: LockOptionsProps) {
       <ListGroup title="Good to know">
         <ListRow
           title="Hidden in the app switcher"
-          subtitle="With or without a PIN, it shows only a plain cover."
+          subtitle="With or without a PIN, it shows a plain cover. On Android, this blocks screenshots too."
           icon={EyeOff}
           tone="neutral"
         />
@@ -63,7 +63,7 @@ export function LockOptions({ onToggle, onChangePin }: LockOptionsProps) {
         />
         <ListRow
           title="If you forget your PIN"
-          subtitle="Starting over signs you out and erases your favorites, bookmarks and drafts. Anyone can do it, and will then see what a visitor sees."
+          subtitle="Starting over signs you out and erases your favorites, bookmarks and drafts. Anyone can do it and browse as a visitor. If they can also use your email or passkey, they can sign in as you."
           icon={Eraser}
           tone="neutral"
         />

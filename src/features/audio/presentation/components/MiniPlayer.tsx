@@ -94,7 +94,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     alignItems: 'center',
     paddingLeft: spacing.sm,
     paddingRight: spacing.xs,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
     borderRadius: radii.card,
     borderWidth: 1,
     boxShadow: shadows.floating,

@@ -64,6 +64,7 @@ const useStyles = createThemedStyles(({ shadows }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxxl,
+    marginTop: spacing.sm,
   },
   playButton: {
     width: PLAY_BUTTON_SIZE,

@@ -52,8 +52,8 @@ export function HelpScreen() {
                 If you are in danger right now, call your local emergency number.
               </Text>
             </HeroCard>
-            <Note icon={EyeOff}>Calls and texts can show in this phone’s history and bill.</Note>
-            <Note icon={Clock}>Hours can change. If one line doesn’t answer, try another.</Note>
+            <Note icon={EyeOff}>Calls and texts can show in a call log or bill.</Note>
+            <Note icon={Clock}>If one line doesn’t answer, please try another.</Note>
           </>
         }
         ListEmptyComponent={

@@ -35,7 +35,7 @@ export function NewsFeedScreen() {
             <EmptyState
               icon={Rss}
               title="No news yet"
-              message="When our community posts, you can read it here."
+              message="Our community’s posts will appear here."
               action={{ label: 'Check again', variant: 'secondary', onPress: refreshFeed }}
             />
           ) : (
