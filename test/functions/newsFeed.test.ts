@@ -16,7 +16,9 @@ const LAST_GOOD_COPY = { accountName: 'Last good copy', items: [] };
 let server: Server;
 
 async function serveFeed(writeResponse: (response: ServerResponse) => void): Promise<void> {
-  server = createServer((_request, response) => writeResponse(response.setHeader('connection', 'close')));
+  server = createServer((_request, response) =>
+    writeResponse(response.setHeader('connection', 'close')),
+  );
   await once(server.listen(testPorts.newsFeed, '127.0.0.1'), 'listening');
 }
 

@@ -147,7 +147,11 @@ describe('the full player', () => {
     const { playbacks } = await playSong();
     await openPlayer();
 
-    fireEvent(screen.getByTestId('seek-slider', { includeHiddenElements: true }), 'slidingComplete', 95);
+    fireEvent(
+      screen.getByTestId('seek-slider', { includeHiddenElements: true }),
+      'slidingComplete',
+      95,
+    );
 
     expect(playbacks[0]?.seekTo.mock.calls).toEqual([[95]]);
   });

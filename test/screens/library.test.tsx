@@ -44,7 +44,15 @@ describe('a resource list', () => {
     await renderSeek();
 
     expect(await screen.findByRole('button', { name: 'A context.' })).toHaveTextContent(
-      ['Outreach', 'America Media', 'A summary.', 'A context.', 'Website', 'US', 'outreach.faith'].join(''),
+      [
+        'Outreach',
+        'America Media',
+        'A summary.',
+        'A context.',
+        'Website',
+        'US',
+        'outreach.faith',
+      ].join(''),
     );
   });
 
@@ -64,7 +72,7 @@ describe('a resource list', () => {
     await press('Australia', 'radio');
 
     await waitForTextRemoval('Outreach');
-    expect(getListedTitles()).toEqual(["Acceptance","Rainbow Catholics InterAgency"]);
+    expect(getListedTitles()).toEqual(['Acceptance', 'Rainbow Catholics InterAgency']);
   });
 
   it('filters by favorites', async () => {

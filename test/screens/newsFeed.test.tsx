@@ -68,7 +68,9 @@ describe('the news feed', () => {
 
     await renderApp('/');
 
-    await waitFor(async () => expect(await readStoredValue(storedNewsFeed)).toMatchObject(createFeed('Compline')));
+    await waitFor(async () =>
+      expect(await readStoredValue(storedNewsFeed)).toMatchObject(createFeed('Compline')),
+    );
   });
 
   it('keeps the cached posts when a refresh fails', async () => {

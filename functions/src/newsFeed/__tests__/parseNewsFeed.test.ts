@@ -119,6 +119,8 @@ describe('dates', () => {
     ['mar, 05 ene 2027 12:00:00 GMT', Date.UTC(2027, 0, 5, 12)],
     ['soon', null],
   ])('reads "%s"', (date, expectedTime) => {
-    expect(parseItems(`<title>A</title><pubDate>${date}</pubDate>`)[0]?.postedAt).toBe(expectedTime);
+    expect(parseItems(`<title>A</title><pubDate>${date}</pubDate>`)[0]?.postedAt).toBe(
+      expectedTime,
+    );
   });
 });
