@@ -44,8 +44,11 @@ export function createTextSchema({ maxLength, isMultiline = false }: TextOptions
 export function createRequiredTextSchema(options: RequiredTextOptions) {
   const { minLength = 1, emptyMessage } = options;
   return createTextSchema(options)
-    .refine(hasVisibleCharacter, { error: emptyMessage, abort: true })
-    .refine((text) => text.length >= minLength, `Use at least ${minLength} characters.`)
+    .refine(hasVisibleCharacter, emptyMessage)
+    .refine(
+      (text) => text.length >= minLength || !hasVisibleCharacter(text),
+      `Use at least ${minLength} characters.`,
+    )
     .register(textLimits, { maxLength: options.maxLength });
 }
 

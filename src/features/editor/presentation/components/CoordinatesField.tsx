@@ -40,7 +40,7 @@ export function CoordinatesField({ control }: { control: Control<FormValues> }) 
       <TextField
         label="Coordinates"
         icon={MapPin}
-        hint="Type latitude and longitude, or paste them from a maps app."
+        hint="Type them, or paste them from a maps app."
         error={lat.fieldState.error && `Enter latitude and longitude, like ${EXAMPLE}.`}
         placeholder={EXAMPLE}
         autoCapitalize="none"

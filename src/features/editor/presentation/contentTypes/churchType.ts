@@ -1,6 +1,8 @@
 import { churchDenominationSchema, DENOMINATION_LABELS } from '@emmaus/contracts/denomination';
 import Church from 'lucide-react-native/icons/church';
 
+import { WELCOME_OPTIONS } from '@/features/churches/domain/church';
+
 import {
   CITY_FIELD,
   COUNTRY_FIELD,
@@ -26,10 +28,8 @@ const FIELDS: FieldDefinition[] = [
     kind: 'choice',
     name: 'welcome',
     label: 'Welcome',
-    options: [
-      { value: 'affirming', label: 'Affirming' },
-      { value: 'friendly', label: 'Friendly' },
-    ],
+    hint: WELCOME_OPTIONS.map(({ label, description }) => `${label}: ${description}`).join('\n'),
+    options: WELCOME_OPTIONS,
   },
   { kind: 'text', name: 'description', label: 'Description (optional)', format: 'paragraph' },
   { kind: 'text', name: 'address', label: 'Street address (optional)', format: 'name' },
@@ -62,7 +62,12 @@ const FIELDS: FieldDefinition[] = [
       { value: 'estimate', label: 'An estimate' },
     ],
   },
-  { kind: 'text', name: 'serviceTimes', label: 'Mass or service times (optional)' },
+  {
+    kind: 'text',
+    name: 'serviceTimes',
+    label: 'Mass or service times (optional)',
+    format: 'paragraph',
+  },
   {
     kind: 'lines',
     name: 'outreach',

@@ -18,7 +18,7 @@ export const GROUP_FIELDS: FieldDefinition[] = [
   CITY_FIELD,
   COUNTRY_FIELD,
   { kind: 'coordinates' },
-  { kind: 'text', name: 'schedule', label: 'Schedule (optional)' },
+  { kind: 'text', name: 'schedule', label: 'Schedule (optional)', format: 'paragraph' },
   {
     kind: 'text',
     name: 'timeZone',

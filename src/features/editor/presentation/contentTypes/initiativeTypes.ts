@@ -57,7 +57,7 @@ const STATUS_FIELDS: FieldDefinition[] = [
     hint: 'A year or a date, like 2015 or 2015-06-26.',
     format: 'date',
   },
-  { kind: 'text', name: 'note', label: 'Note (optional)' },
+  { kind: 'text', name: 'note', label: 'Note (optional)', format: 'paragraph' },
 ];
 
 export const initiativeType: ContentType<'initiatives'> = {
