@@ -1,6 +1,8 @@
 import { cancelRegistrationContract, createProfileContract } from '@emmaus/contracts/profile';
+import { DAY_MS, HOUR_MS } from '@emmaus/contracts/time';
 import { doc, updateDoc } from 'firebase/firestore';
 
+import { deleteAbandonedRegistrations } from '../../functions/src/account/abandonedRegistrations';
 import { cancelRegistration, createProfile } from '../../functions/src/auth';
 import { recordSuspendedEmail } from '../../functions/src/moderation/suspendedEmails';
 import { admin, readDocument } from '../support/admin';
@@ -133,5 +135,31 @@ describe('cancelRegistration', () => {
     await expect(member.call(cancelRegistrationContract, null)).rejects.toMatchObject({
       code: 'profile-exists',
     });
+  });
+});
+
+describe('deleteAbandonedRegistrations', () => {
+  it('deletes an Auth user that still has no profile a day after signing in', async () => {
+    await createSignedInClient();
+
+    await deleteAbandonedRegistrations(Date.now() + DAY_MS);
+
+    expect((await admin.auth.listUsers()).users).toEqual([]);
+  });
+
+  it('keeps an Auth user that signed in 23 hours ago', async () => {
+    await createSignedInClient();
+
+    await deleteAbandonedRegistrations(Date.now() + 23 * HOUR_MS);
+
+    expect((await admin.auth.listUsers()).users).toMatchObject([{ uid: 'maria' }]);
+  });
+
+  it('keeps a member', async () => {
+    await callCreateProfile();
+
+    await deleteAbandonedRegistrations(Date.now() + DAY_MS);
+
+    expect((await admin.auth.listUsers()).users).toMatchObject([{ uid: 'maria' }]);
   });
 });

@@ -4,6 +4,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 
+import { deleteAbandonedRegistrations } from './abandonedRegistrations';
 import {
   DELETION_TIMEOUT_SECONDS,
   deletionRequests,
@@ -36,4 +37,8 @@ export const finishAccountDeletions = onSchedule(
       }
     }
   },
+);
+
+export const expireRegistrations = onSchedule('every 24 hours', () =>
+  deleteAbandonedRegistrations(Date.now()),
 );

@@ -11,6 +11,6 @@ export interface PasskeysService {
   isSupported(): Promise<boolean>;
   createCredential(options: RegistrationOptions): Promise<Registration | null>;
   getAssertion(options: AssertionOptions): Promise<Assertion | null>;
-  /** Asks the password manager to remove a passkey. Never rejects: few of them can do so. */
+  /** Asks the password manager to remove a passkey. Never rejects, because not all of them can. */
   removeCredential(passkey: Passkey): Promise<void>;
 }

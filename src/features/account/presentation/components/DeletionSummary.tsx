@@ -38,7 +38,7 @@ export function DeletionSummary({ isSuspended }: { isSuspended: boolean }) {
           icon={MessagesSquare}
           tone="neutral"
           title="Messages and discussions"
-          subtitle="Shown as from “Deleted member”"
+          subtitle="Your name becomes “Deleted member”"
         />
         <ListRow
           icon={Flag}

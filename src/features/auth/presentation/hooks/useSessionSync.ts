@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { readStoredValue, writeStoredValue } from '@/core/data/storage';
 import { showErrorToast } from '@/core/presentation/showErrorToast';
@@ -15,21 +15,32 @@ import { storedOwnerId, subscribeToUserId } from '../../data/auth.repository';
 export function useSessionSync(): void {
   const { backend } = useServices();
   const erasePersonalData = useErasePersonalData();
+  const [authChange, setAuthChange] = useState<{ userId: string | null }>();
+  const lastTransfer = useRef(Promise.resolve());
 
+  useEffect(
+    () =>
+      subscribeToUserId(backend, (userId) => {
+        useSessionStore.setState({ userId: undefined });
+        setAuthChange({ userId });
+      }),
+    [backend],
+  );
+
+  // A second effect, so that the previous member's screens and listeners are already unmounted.
   useEffect(() => {
-    async function transferStorage(userId: string | null) {
+    if (!authChange) return;
+    const { userId } = authChange;
+
+    async function transferStorage() {
       const ownerId = await readStoredValue(storedOwnerId);
       if (ownerId !== null && ownerId !== userId) await erasePersonalData();
       await writeStoredValue(storedOwnerId, userId);
     }
 
-    let lastChange = Promise.resolve();
-    return subscribeToUserId(backend, (userId) => {
-      useSessionStore.setState({ userId: undefined });
-      lastChange = lastChange.then(async () => {
-        await transferStorage(userId).catch(showErrorToast);
-        useSessionStore.setState({ userId });
-      });
+    lastTransfer.current = lastTransfer.current.then(async () => {
+      await transferStorage().catch(showErrorToast);
+      useSessionStore.setState({ userId });
     });
-  }, [backend, erasePersonalData]);
+  }, [authChange, erasePersonalData]);
 }

@@ -73,9 +73,11 @@ export function ProfileSetupScreen() {
         )
       }
     >
-      <FormProvider {...form}>
-        <ProfileFields onDenominationLayout={recordDenominationLayout} />
-      </FormProvider>
+      {!isChild && (
+        <FormProvider {...form}>
+          <ProfileFields onDenominationLayout={recordDenominationLayout} />
+        </FormProvider>
+      )}
       <FormChipField
         control={control}
         name="ageGroup"

@@ -19,7 +19,7 @@ export function PasskeyOfferScreen() {
     <PasskeyGate>
       <SignInLayout
         title="Skip the code next time"
-        message="With a passkey, you sign in the way you unlock your phone, and nothing lands in your inbox."
+        message="With a passkey, you sign in the way you unlock your phone."
       >
         <SharedPhoneBanner />
         <Button

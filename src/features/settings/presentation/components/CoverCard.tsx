@@ -60,11 +60,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.md,
   },
   avatarRing: {
-    marginTop: -AVATAR_SIZE / 2,
+    marginTop: -spacing.xxxl,
     marginLeft: -RING_WIDTH,
     padding: RING_WIDTH,
     backgroundColor: colors.surface,
     borderRadius: radii.pill,
   },
-  action: { flexShrink: 1, marginTop: spacing.md, marginBottom: -spacing.sm },
+  action: { flexShrink: 1, marginTop: spacing.md },
 }));

@@ -1,8 +1,8 @@
 import { DENOMINATION_LABELS } from '@emmaus/contracts/denomination';
 import { format } from 'date-fns/format';
 import { router } from 'expo-router';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Pencil from 'lucide-react-native/icons/pencil';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
@@ -34,7 +34,7 @@ export function OwnProfileCard({ member }: { member: Member }) {
         </Text>
       )}
       <View style={styles.badges}>
-        {member.role === 'editor' && <Badge label="Editor" tone="success" icon={BadgeCheck} />}
+        {member.role === 'editor' && <Badge label="Editor" tone="success" icon={ShieldCheck} />}
         {member.denomination !== 'undisclosed' && (
           <Badge label={DENOMINATION_LABELS[member.denomination]} tone="secondary" />
         )}

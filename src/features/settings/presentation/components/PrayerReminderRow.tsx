@@ -46,7 +46,7 @@ export function PrayerReminderRow() {
         icon={Flame}
         tone="warning"
         title="Daily prayer"
-        subtitle="It never mentions prayer"
+        subtitle="A discreet nudge, once a day"
         value={reminder.isEnabled}
         isDisabled={!isLoaded}
         onChange={(isEnabled) => update.mutate({ ...reminder, isEnabled })}
