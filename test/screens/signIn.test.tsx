@@ -5,6 +5,7 @@ import { admin, createMember, listDocuments } from '../support/admin';
 import { interceptRequests } from '../support/connection';
 import { takeSignInCode } from '../support/inbox';
 import { press, signInByEmail, typeText } from '../support/interactions';
+import { completeProfileSetup, fillProfile } from '../support/profileInteractions';
 import { renderApp } from '../support/renderApp';
 
 async function openProfileSetup() {
@@ -14,13 +15,6 @@ async function openProfileSetup() {
   await signInByEmail('maria@example.org');
   await screen.findByLabelText('Display name');
   return app;
-}
-
-async function fillProfile(displayName: string) {
-  await typeText('Display name', displayName);
-  await press('Denomination: Choose');
-  await press('Prefer not to say', 'radio');
-  await press('18 or older', 'radio');
 }
 
 describe('sign-in', () => {
@@ -77,14 +71,57 @@ describe('profile setup', () => {
   it('returns to the prior screen', async () => {
     const app = await openProfileSetup();
 
-    await fillProfile('Maria');
-    await press(/^I agree/, 'checkbox');
-    await press('Join Emmaus');
+    await completeProfileSetup('Maria');
 
     await waitFor(() => expect(app.getPathname()).toBe('/pray'));
     expect(await listDocuments('users')).toMatchObject([
       { displayName: 'Maria', denomination: 'undisclosed' },
     ]);
+  });
+
+  it('stores a photo that was chosen during setup', async () => {
+    const photoUrl = 'data:image/jpeg;base64,AAAA';
+    const app = await openProfileSetup();
+    app.device.photos.pickProfilePhoto.mockResolvedValue(photoUrl);
+
+    await press('Add a photo');
+    await completeProfileSetup('Maria');
+
+    await waitFor(() => expect(app.getPathname()).toBe('/pray'));
+    expect(await listDocuments('users')).toMatchObject([{ photoUrl }]);
+  });
+
+  it.each([
+    ['Community guidelines', '/about/guidelines'],
+    ['Privacy notice', '/about/privacy'],
+  ])('keeps the input while the link “%s” is open', async (label, pathname) => {
+    const app = await openProfileSetup();
+    await typeText('Display name', 'Maria');
+
+    await press(label, 'link');
+    await waitFor(() => expect(app.getPathname()).toBe(pathname));
+    await press('Back');
+
+    expect(await screen.findByDisplayValue('Maria')).toBeVisible();
+  });
+
+  it('asks before a system back action leaves', async () => {
+    await openProfileSetup();
+
+    router.back();
+
+    expect(await screen.findByText('Leave without joining?')).toBeVisible();
+  });
+
+  it('can still be left while offline', async () => {
+    const app = await openProfileSetup();
+    app.device.network.setOnline(false);
+
+    await press('Back');
+    await press('Erase and leave');
+    await press('Leave and decide later');
+
+    await waitFor(() => expect(app.getPathname()).toBe('/pray'));
   });
 
   it('creates no profile without consent', async () => {

@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { pressButton, signInByEmail } from '../../support/browser/chromium';
+import { addVirtualAuthenticator } from '../../support/browser/virtualAuthenticator';
 import type { Scene } from '../scene.types';
 
 async function requestCode(page: Page, email: string) {
@@ -8,8 +9,22 @@ async function requestCode(page: Page, email: string) {
   await pressButton(page, 'Email me a code');
 }
 
+async function fillProfile(page: Page) {
+  await signInByEmail(page, 'maria@example.org');
+  await page.getByRole('radio', { name: '18 or older' }).click();
+  await pressButton(page, 'Denomination: Choose');
+  await page.getByRole('radio', { name: 'Catholic' }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await page.getByRole('textbox', { name: 'Display name' }).fill('Maria');
+}
+
 export const scenes: Scene[] = [
-  { name: 'email', path: '/sign-in', expectedText: 'Welcome to Emmaus' },
+  {
+    name: 'email',
+    path: '/sign-in',
+    arrange: addVirtualAuthenticator,
+    expectedText: 'Use a passkey',
+  },
   {
     name: 'offline',
     path: '/sign-in',
@@ -62,5 +77,25 @@ export const scenes: Scene[] = [
       await page.getByRole('radio', { name: 'Under 13' }).click();
     },
     expectedText: 'You are welcome here',
+  },
+  {
+    name: 'consent-error',
+    path: '/sign-in',
+    async act(page) {
+      await fillProfile(page);
+      await pressButton(page, 'Join Emmaus');
+    },
+    expectedText: 'We need your agreement',
+  },
+  {
+    name: 'passkey-offer',
+    path: '/sign-in',
+    arrange: addVirtualAuthenticator,
+    async act(page) {
+      await fillProfile(page);
+      await page.getByRole('checkbox').click();
+      await pressButton(page, 'Join Emmaus');
+    },
+    expectedText: 'Skip the code next time',
   },
 ];
