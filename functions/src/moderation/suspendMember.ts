@@ -4,12 +4,12 @@ import { getTargetKey } from '@emmaus/contracts/reports';
 import { setMemberStatus } from './memberStatus';
 import { closeReports, removeBioAndPhoto, removeTarget } from './resolution';
 import { removeChatContentByAuthor } from '../chat/removal';
-import { firestore } from '../core/admin';
 import { requireEditor } from '../core/authorization';
 import { defineCallable } from '../core/callable';
 import { hashKey } from '../core/keyedHash';
 import { RefusalError } from '../core/RefusalError';
 import { cancelTalksByHost } from '../liveTalks/cancellation';
+import { locationShares } from '../nearby/locationShares';
 import { parseReport, queryOpenReportsByAuthor } from '../reports/reports';
 import { removeWallContentByAuthor } from '../wall/removal';
 
@@ -35,7 +35,7 @@ export const suspendMember = defineCallable({
       throw new RefusalError('cannot-target-self', 'userId must differ from the id of the caller');
     }
     await setMemberStatus(userId, 'suspended');
-    await firestore.collection('locationShares').doc(userId).delete();
+    await locationShares.doc(userId).delete();
     await cancelTalksByHost(userId);
 
     if (removalScope === 'reported') await removeReportedContent(userId);

@@ -26,7 +26,7 @@ export function BlockDialog({ userId, isOpen, onClose }: BlockDialogProps) {
       onClose={onClose}
     >
       <Note icon={BellOff}>We don’t tell them.</Note>
-      <Note icon={Undo2}>You can undo this in Profile, under Blocked members.</Note>
+      <Note icon={Undo2}>To undo it, open Blocked members in Profile.</Note>
     </ConfirmDialog>
   );
 }

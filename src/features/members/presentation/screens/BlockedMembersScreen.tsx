@@ -54,7 +54,7 @@ function BlockedMembers() {
     <Screen title={TITLE}>
       <LiveScreenList
         list={blocks}
-        header={<Note icon={EyeOff}>You and these members can’t see or message each other.</Note>}
+        header={<Note icon={EyeOff}>You can’t see or message each other.</Note>}
         emptyState={EMPTY_STATE}
         renderItem={({ item: block }) => (
           <MemberActionCard

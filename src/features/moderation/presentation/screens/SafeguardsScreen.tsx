@@ -94,7 +94,15 @@ function Safeguards({ settings, isOffline }: { settings: ModerationSettings; isO
             )}
           </>
         }
-        ListEmptyComponent={query ? <NoMatches query={query} onClear={() => setQuery('')} /> : null}
+        ListEmptyComponent={
+          query ? (
+            <NoMatches query={query} onClear={() => setQuery('')} />
+          ) : (
+            <Text variant="bodySmall" color="textSecondary" align="center">
+              No words are blocked yet.
+            </Text>
+          )
+        }
         renderItem={({ item: word }) => (
           <Card isFlush>
             <ListRow

@@ -12,7 +12,7 @@ interface ReasonListProps {
   onChange: (reason: ReportReason | null) => void;
 }
 
-/** Collapses to the chosen reason, which leaves room for the rest of the form and the keyboard. */
+/** Collapses to the chosen reason, which leaves room for the rest of the form. */
 export function ReasonList({ value, onChange }: ReasonListProps) {
   if (value) {
     return (
@@ -32,7 +32,7 @@ export function ReasonList({ value, onChange }: ReasonListProps) {
   }
   return (
     <>
-      <Text color="textSecondary">What’s wrong? Only our editors see your report.</Text>
+      <Text color="textSecondary">What’s wrong? Only editors see this.</Text>
       <ListGroup>
         {reportReasonSchema.options.map((reason) => (
           <ListRow

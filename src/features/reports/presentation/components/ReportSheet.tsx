@@ -12,6 +12,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -40,6 +41,7 @@ interface ReportSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
 export function ReportSheet({ target, authorId, isOpen, onClose }: ReportSheetProps) {
   const { backend } = useServices();
   const authorName = useInlineName(authorId);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [reason, setReason] = useState<ReportReason | null>(null);
   const [shouldBlock, setShouldBlock] = useState(false);
   const { control, handleSubmit, reset } = useForm({
@@ -51,14 +53,15 @@ export function ReportSheet({ target, authorId, isOpen, onClose }: ReportSheetPr
   const submission = useMutation({
     mutationFn: (form: ReportForm) => createReport(backend, target, form),
     onSuccess() {
-      onClose();
+      // An open sheet resets after it has slid out, so that its content does not change on the way.
+      if (isOpen) onClose();
+      else resetForm();
       if (shouldBlock && authorId) block.mutate(authorId);
       else showToast('Thank you. An editor will look at this.');
     },
   });
 
-  function resetSubmittedForm() {
-    if (!submission.isSuccess) return;
+  function resetForm() {
     submission.reset();
     reset();
     setReason(null);
@@ -70,11 +73,18 @@ export function ReportSheet({ target, authorId, isOpen, onClose }: ReportSheetPr
     router.push('/help');
   }
 
+  // Above the keyboard of a small phone, only the field and its button fit.
+  const isTyping = reason !== null && isKeyboardVisible;
   const noun = TARGET_NOUNS[target.targetType];
   return (
-    <Sheet title={`Report ${noun}`} isOpen={isOpen} onClose={onClose} onClosed={resetSubmittedForm}>
-      <ReasonList value={reason} onChange={setReason} />
-      {reason === 'danger' && (
+    <Sheet
+      title={`Report ${noun}`}
+      isOpen={isOpen}
+      onClose={onClose}
+      onClosed={() => submission.isSuccess && resetForm()}
+    >
+      {!isTyping && <ReasonList value={reason} onChange={setReason} />}
+      {!isTyping && reason === 'danger' && (
         <Banner
           icon={Phone}
           tone="warning"
