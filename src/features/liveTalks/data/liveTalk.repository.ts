@@ -1,19 +1,30 @@
+import { parseDocument } from '@emmaus/contracts/document';
 import {
   ACTIVE_TALK_STATES,
   cancelLiveTalkContract,
   liveTalkSchema,
   scheduleLiveTalkContract,
+  type LiveTalk,
   type TalkDetails,
 } from '@emmaus/contracts/liveTalks';
-import { collection, doc, documentId, limit, orderBy, query, where } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  documentId,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  where,
+} from 'firebase/firestore';
 
 import { createDocumentSource, createQuerySource } from '@/core/data/liveSource';
-import { callFunction } from '@/core/data/request';
+import { callFunction, runRequest } from '@/core/data/request';
 import type { Backend } from '@/services/backend';
 
-const liveTalkKeys = {
+export const liveTalkKeys = {
   active: (roomId: string | null) => ['liveTalks', 'active', roomId],
-  byIds: (liveTalkIds: string[]) => ['liveTalks', 'byIds', liveTalkIds],
+  reminded: ['liveTalks', 'reminded'],
   detail: (liveTalkId: string) => ['liveTalks', 'detail', liveTalkId],
 };
 
@@ -36,13 +47,17 @@ export function createActiveTalksSource(
   );
 }
 
-/** `liveTalkIds` must hold 1 to 30 ids. */
-export function createTalksByIdSource({ firestore }: Backend, liveTalkIds: string[]) {
-  return createQuerySource(
-    liveTalkKeys.byIds(liveTalkIds),
-    query(collection(firestore, 'liveTalks'), where(documentId(), 'in', liveTalkIds)),
-    liveTalkSchema,
+/** `liveTalkIds` must hold 1 to 30 ids. A deleted talk is absent from the result. */
+export async function fetchTalks(
+  { firestore }: Backend,
+  liveTalkIds: string[],
+): Promise<LiveTalk[]> {
+  const talksQuery = query(
+    collection(firestore, 'liveTalks'),
+    where(documentId(), 'in', liveTalkIds),
   );
+  const { docs } = await runRequest(() => getDocsFromServer(talksQuery));
+  return docs.map((talk) => parseDocument(liveTalkSchema, talk));
 }
 
 export function createTalkSource({ firestore }: Backend, liveTalkId: string) {

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Skeleton } from '@/components/Skeleton';
@@ -9,6 +10,7 @@ import { radii, spacing } from '@/theme';
 import { TalkActions } from './TalkActions';
 import { TalkSummary } from './TalkSummary';
 import { createTalkSource } from '../../data/liveTalk.repository';
+import { useRecheckReminders } from '../hooks/useReminderPruning';
 
 const SUMMARY_HEIGHT = 74;
 
@@ -29,6 +31,13 @@ export function TalkAnnouncement({
 }: TalkAnnouncementProps) {
   const { backend } = useServices();
   const { data: talk, error, isOffline } = useLiveQuery(createTalkSource(backend, liveTalkId));
+
+  const recheckReminders = useRecheckReminders();
+  const isCancelled = talk === null || talk?.state === 'cancelled';
+  useEffect(() => {
+    if (isCancelled) recheckReminders();
+  }, [isCancelled, recheckReminders]);
+
   if (talk === undefined && !error && !isOffline) {
     return <Skeleton height={SUMMARY_HEIGHT} borderRadius={radii.control} />;
   }

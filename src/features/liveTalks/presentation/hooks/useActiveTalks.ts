@@ -1,11 +1,12 @@
 import type { LiveTalk } from '@emmaus/contracts/liveTalks';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { useLiveList } from '@/core/presentation/hooks/useLiveList';
 import { useNow } from '@/core/presentation/hooks/useNow';
 import { useIsMemberVisible } from '@/features/members/presentation/hooks/useIsMemberVisible';
 import { useServices } from '@/services/ServicesContext';
 
+import { useRecheckReminders } from './useReminderPruning';
 import { createActiveTalksSource } from '../../data/liveTalk.repository';
 
 const PAGE_SIZE = 6;
@@ -24,5 +25,10 @@ export function useActiveTalks(roomId: string | null): LiveTalk[] {
     pageSize: PAGE_SIZE,
     isVisible,
   });
+
+  const recheckReminders = useRecheckReminders();
+  const joinedTalkIds = talks.map(({ id }) => id).join();
+  useEffect(() => recheckReminders(), [joinedTalkIds, recheckReminders]);
+
   return talks;
 }
