@@ -4,21 +4,20 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import type { Option } from '@/components/option.types';
 import type { Invitation } from '@/features/auth/presentation/components/AccountNotice';
 
-const NAMED_ADDRESSEES: Option<Addressee>[] = [
-  { value: 'pope', label: 'The Pope' },
-  { value: 'god', label: 'God' },
-  { value: 'anyone', label: 'Anyone' },
-];
-
-export const ADDRESSEE_OPTIONS: Option<Addressee>[] = [
-  { value: 'all', label: 'Everyone' },
-  ...NAMED_ADDRESSEES,
-];
+export const ADDRESSEE_LABELS: Record<Addressee, string> = {
+  all: 'Everyone',
+  pope: 'The Pope',
+  god: 'God',
+  anyone: 'Anyone',
+};
 
 /** "All" shows every post, not only those addressed to everyone. */
 export const FILTER_OPTIONS: Option<Addressee | null>[] = [
   { value: null, label: 'All' },
-  ...NAMED_ADDRESSEES,
+  ...(['pope', 'god', 'anyone'] as const).map((value) => ({
+    value,
+    label: ADDRESSEE_LABELS[value],
+  })),
 ];
 
 export const WALL_INVITATION: Invitation = {

@@ -50,12 +50,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: AVATAR_GAP,
   },
-  text: { flex: 1, alignItems: 'flex-start' },
+  text: { flex: 1, alignItems: 'flex-start', paddingRight: spacing.xs },
   compactText: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
   },
   name: { maxWidth: '100%' },
 });

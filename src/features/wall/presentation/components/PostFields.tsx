@@ -1,13 +1,13 @@
 import { POST_MAX_LENGTH, type Addressee, type PostContent } from '@emmaus/contracts/wall';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import { Controller, useWatch, type Control } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { FormChipField, FormTextField } from '@/components/FormFields';
+import { FormTextField } from '@/components/FormFields';
 import { SwitchRow } from '@/components/SwitchRow';
 
-import { ADDRESSEE_OPTIONS } from '../wallOptions';
+import { AddresseePicker } from './AddresseePicker';
 
 const PLACEHOLDERS: Record<Addressee, string> = {
   all: 'What is on your heart?',
@@ -17,42 +17,32 @@ const PLACEHOLDERS: Record<Addressee, string> = {
 };
 
 export function PostFields({ control }: { control: Control<PostContent> }) {
-  const addressee = useWatch({ control, name: 'addressee' });
+  const { field: addressee } = useController({ control, name: 'addressee' });
+  const { field: isQuestion } = useController({ control, name: 'isQuestion' });
   return (
     <>
-      <FormChipField
-        control={control}
-        name="addressee"
-        label="Addressed to"
-        options={ADDRESSEE_OPTIONS}
-      />
+      <AddresseePicker value={addressee.value} onChange={addressee.onChange} />
       <FormTextField
         multiline
         control={control}
         name="text"
         label="Your words"
         hint="Every member can read this post and see your name, whoever it is addressed to."
-        placeholder={PLACEHOLDERS[addressee]}
+        placeholder={PLACEHOLDERS[addressee.value]}
         limit={POST_MAX_LENGTH}
         scrollEnabled={false}
         style={styles.text}
       />
-      <Controller
-        control={control}
-        name="isQuestion"
-        render={({ field }) => (
-          <Card isFlush>
-            <SwitchRow
-              icon={CircleQuestionMark}
-              tone="info"
-              title="This is a question"
-              subtitle="Invites others to answer"
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </Card>
-        )}
-      />
+      <Card isFlush>
+        <SwitchRow
+          icon={CircleQuestionMark}
+          tone="info"
+          title="This is a question"
+          subtitle="Invites others to answer"
+          value={isQuestion.value}
+          onChange={isQuestion.onChange}
+        />
+      </Card>
     </>
   );
 }

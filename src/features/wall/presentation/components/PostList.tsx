@@ -32,6 +32,9 @@ export function PostList({ list, header, emptyState, hasNewReplies, ...listProps
     ),
     [hasNewReplies, openPostMenu],
   );
+  const offlineBanner = posts && isOffline && (
+    <OfflineBanner message="You can read what is here, and write a draft to post later." />
+  );
 
   return (
     <>
@@ -44,12 +47,12 @@ export function PostList({ list, header, emptyState, hasNewReplies, ...listProps
         onEndReached={list.loadMore}
         onEndReachedThreshold={1}
         header={
-          <>
-            {header}
-            {posts && isOffline && (
-              <OfflineBanner message="You can read what is here, and write a draft to post later." />
-            )}
-          </>
+          (header || offlineBanner) && (
+            <>
+              {header}
+              {offlineBanner}
+            </>
+          )
         }
         ListEmptyComponent={
           posts ? (

@@ -78,7 +78,7 @@ export function PostThread({
       ListEmptyComponent={
         replies ? (
           <Text color="textSecondary" align="center" style={styles.emptyText}>
-            No replies yet. A few kind words can mean a lot.
+            {'No replies yet.\nA few kind words can mean a lot.'}
           </Text>
         ) : (
           <QueryFallback

@@ -1,27 +1,16 @@
 import { canEditPost, type Post, type Reply } from '@emmaus/contracts/wall';
-import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
-import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useState } from 'react';
 
 import type { SheetAction } from '@/components/ActionSheet';
-import { showToast } from '@/components/Toast';
-import { showErrorToast } from '@/core/presentation/showErrorToast';
+import { createCopyAction } from '@/core/presentation/createCopyAction';
 import { useMember } from '@/features/auth/presentation/hooks/useAccount';
 import { useContentMenu } from '@/features/reports/presentation/hooks/useContentMenu';
 import { useServices } from '@/services/ServicesContext';
 
 import { DeletionDialog, type DeletionTarget } from '../components/DeletionDialog';
-
-function createCopyAction(text: string): SheetAction {
-  return {
-    label: 'Copy text',
-    icon: Copy,
-    onPress: () => setStringAsync(text).then(() => showToast('Copied'), showErrorToast),
-  };
-}
 
 function createEditAction(post: Post): SheetAction {
   return { label: 'Edit post', icon: Pencil, onPress: () => router.push(`/posts/${post.id}/edit`) };
