@@ -14,7 +14,10 @@ runCommand(async () => {
 
   const { projectId, auth, firestore } = connectProject();
   const [authUser] = (await auth.getUsers([{ email }])).users;
-  const profile = authUser && (await firestore.collection('users').doc(authUser.uid).get());
+  // A client can put any unverified address on its own Auth user.
+  const profile = authUser?.emailVerified
+    ? await firestore.collection('users').doc(authUser.uid).get()
+    : null;
   if (!profile?.exists) {
     throw new CommandError(
       `${email} has no profile in ${projectId}. They must sign in and finish profile setup first.`,

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-import { createMember, listDocuments, readDocument } from '../support/admin';
+import { admin, createMember, listDocuments, readDocument } from '../support/admin';
 import { storeCuratedDocument } from '../support/curatedFixtures';
 
 function runScript(name: string, ...args: string[]) {
@@ -15,6 +15,15 @@ describe('role:set', () => {
     await runScript('role:set', 'Ruth@Example.org', 'editor');
 
     expect(await readDocument(`users/${member.id}`)).toMatchObject({ role: 'editor' });
+  });
+
+  it('refuses an account that has not verified the address', async () => {
+    const member = await createMember();
+    await admin.auth.updateUser(member.id, { email: 'ruth@example.org', emailVerified: false });
+
+    await expect(runScript('role:set', 'ruth@example.org', 'editor')).rejects.toThrow(
+      'has no profile',
+    );
   });
 
   it('names an address that has no profile', async () => {
