@@ -7,10 +7,10 @@ import type { Admin } from '../launcher/emulatorAdmin';
 /** Ana shares nothing, so that her first visit starts with the explanation. */
 const DEMO_POSITIONS: Record<string, Position> = {
   [DEMO_MEMBERS.mateo.id]: { lat: 40.75, lng: -73.98 },
-  [DEMO_MEMBERS.joy.id]: { lat: 40.64, lng: -73.94 },
+  [DEMO_MEMBERS.joy.id]: { lat: 40.67, lng: -73.89 },
   [DEMO_MEMBERS.teresa.id]: { lat: 40.72, lng: -74.15 },
-  [DEMO_MEMBERS.max.id]: { lat: 40.85, lng: -73.88 },
-  [DEMO_MEMBERS.ruth.id]: { lat: 40.85, lng: -73.88 },
+  [DEMO_MEMBERS.max.id]: { lat: 40.83, lng: -73.86 },
+  [DEMO_MEMBERS.ruth.id]: { lat: 40.83, lng: -73.86 },
 };
 
 /** Writes what a member's phone would have uploaded. */

@@ -27,20 +27,16 @@ export const storedSharingState = defineStoredValue(
   INITIAL_SHARING_STATE,
 );
 
-// Writes are transactions, because the SDK queues `setDoc` while offline and sends it later.
-const WITHOUT_RETRY = { maxAttempts: 1 };
-
-/** Uploads that the server has not answered. One that has timed out can still arrive there. */
-const pendingUploadsByUserId = new Map<string, Set<Promise<void>>>();
-
-function getPendingUploads(userId: string): Set<Promise<void>> {
-  const pendingUploads = pendingUploadsByUserId.get(userId) ?? new Set();
-  pendingUploadsByUserId.set(userId, pendingUploads);
-  return pendingUploads;
-}
-
 function getShareRef(firestore: Firestore, userId: string) {
   return doc(firestore, 'locationShares', userId);
+}
+
+/**
+ * The SDK queues `setDoc` while offline and sends it later, but never a transaction. It also sends
+ * one commit at a time, so a deletion cannot overtake a slow upload.
+ */
+function runWrite(firestore: Firestore, write: (transaction: Transaction) => Promise<void>) {
+  return runRequest(() => runTransaction(firestore, write, { maxAttempts: 1 }));
 }
 
 /** Sends the rounded `position`, unless `signal` is aborted before the commit. */
@@ -50,8 +46,8 @@ export function uploadLocationShare(
   position: Position,
   signal: AbortSignal,
 ): Promise<void> {
-  async function writeShare(transaction: Transaction) {
-    const shareRef = getShareRef(firestore, userId);
+  const shareRef = getShareRef(firestore, userId);
+  return runWrite(firestore, async (transaction) => {
     // The read makes the server refuse a commit that arrives after the row was deleted.
     await transaction.get(shareRef);
     if (signal.aborted) return;
@@ -59,27 +55,12 @@ export function uploadLocationShare(
       ...createShareFields(userId, position),
       updatedAt: serverTimestamp(),
     });
-  }
-
-  return runRequest(() => {
-    const upload = runTransaction(firestore, writeShare, WITHOUT_RETRY);
-    getPendingUploads(userId).add(upload);
-    return upload.finally(() => getPendingUploads(userId).delete(upload));
   });
 }
 
-/** Resolves once the row is deleted and no earlier upload can create it again. */
 export function deleteLocationShare({ firestore }: Backend, userId: string): Promise<void> {
-  async function deleteShare(transaction: Transaction) {
+  return runWrite(firestore, async (transaction) => {
     transaction.delete(getShareRef(firestore, userId));
-  }
-
-  return runRequest(async () => {
-    const pendingUploads = [...getPendingUploads(userId)];
-    await runTransaction(firestore, deleteShare, WITHOUT_RETRY);
-    if (pendingUploads.length === 0) return;
-    await Promise.allSettled(pendingUploads);
-    await runTransaction(firestore, deleteShare, WITHOUT_RETRY);
   });
 }
 

@@ -6,6 +6,7 @@ import { memo } from 'react';
 
 import { TouchableCard } from '@/components/Card';
 import { Note } from '@/components/Note';
+import { Text } from '@/components/Text';
 import { useNow } from '@/core/presentation/hooks/useNow';
 
 import { GroupBadges } from './GroupBadges';
@@ -26,6 +27,11 @@ export const GroupCard = memo(function GroupCard({ group, isJoined }: GroupCardP
         <Note icon={CalendarDays} iconColor="primary">{`Next: ${nextMeeting}`}</Note>
       ) : (
         group.schedule && <Note icon={Repeat}>{group.schedule}</Note>
+      )}
+      {!nextMeeting && !group.schedule && (
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {group.description}
+        </Text>
       )}
       <GroupBadges memberCount={group.memberCount} isJoined={isJoined} />
     </TouchableCard>

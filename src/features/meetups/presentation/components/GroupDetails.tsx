@@ -22,11 +22,18 @@ import { GroupBadges } from './GroupBadges';
 import { formatCity, formatNextMeeting } from '../../domain/groups';
 import { useJoinedGroupIds } from '../hooks/useJoinedGroupIds';
 
+/** The map shows the whole city, because most pins mark only its center. */
+const CITY_RADIUS_DEGREES = 0.08;
+
 export function GroupDetails({ group }: { group: MeetupGroup }) {
   const { id, name, lat, lng, schedule, website, sourceYear } = group;
   const { joinedGroupIds } = useJoinedGroupIds();
   const nextMeeting = formatNextMeeting(group, useNow());
   const pins = useMemo(() => [{ id, label: name, position: { lat, lng } }], [id, name, lat, lng]);
+  const cityBounds = [lat - CITY_RADIUS_DEGREES, lat + CITY_RADIUS_DEGREES].map((edgeLat) => ({
+    lat: edgeLat,
+    lng,
+  }));
   return (
     <>
       <HeroCard>
@@ -66,7 +73,14 @@ export function GroupDetails({ group }: { group: MeetupGroup }) {
         )}
       </ListGroup>
       <SectionTitle>Where</SectionTitle>
-      <AppMap label={`Map of ${group.city}`} height={190} pins={pins} hasApproximatePins isStatic />
+      <AppMap
+        label={`Map of ${group.city}`}
+        height={190}
+        pins={pins}
+        focus={{ positions: cityBounds }}
+        hasApproximatePins
+        isStatic
+      />
       <Note icon={Info}>
         {`${sourceYear ? `This information is from ${sourceYear}. ` : ''}The pin is approximate, so confirm the time and place before you go.`}
       </Note>

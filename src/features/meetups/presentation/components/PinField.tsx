@@ -50,7 +50,7 @@ export function PinField({ countryCode, value, onChange, error }: PinFieldProps)
       hint={
         value
           ? 'Pin placed. Tap the map to move it.'
-          : 'Tap the map to place a pin. Never pin a home.'
+          : 'Zoom in and tap to place a pin. Never pin a home.'
       }
       error={error}
     >

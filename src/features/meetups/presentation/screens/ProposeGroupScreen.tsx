@@ -77,7 +77,7 @@ function ProposalForm() {
   const submitForm = handleSubmit(
     (group) => sendProposal(group),
     // The invalid field can be out of view.
-    () => showToast('Please check the fields marked in red.', 'error'),
+    () => showToast('Please check the marked fields.', 'error'),
   );
 
   return (

@@ -1,19 +1,23 @@
 import { router } from 'expo-router';
 import Church from 'lucide-react-native/icons/church';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
+import { spacing } from '@/theme';
 
 export function CompanyLinks() {
   return (
     <>
-      <EmptyState
-        icon={UsersRound}
-        title="You can still find company"
-        message="These work without your location."
-      />
+      <View style={styles.introduction}>
+        <EmptyState
+          icon={UsersRound}
+          title="You can still find company"
+          message="These work without your location."
+        />
+      </View>
       <Card isFlush>
         <ListRow
           icon={Church}
@@ -32,3 +36,8 @@ export function CompanyLinks() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps both links above the tab bar.
+  introduction: { marginVertical: -spacing.lg },
+});

@@ -12,7 +12,7 @@ export function GatheringLinks() {
         icon={Coffee}
         tone="warning"
         title="New discussion"
-        subtitle="Arrange coffee after Mass or a service"
+        subtitle="Arrange coffee after church"
         onPress={() => router.push('/new-discussion')}
       />
       <ListRow

@@ -12,7 +12,7 @@ import { spacing } from '@/theme';
 
 import { NearbyMemberCard } from './NearbyMemberCard';
 
-export const NEARBY_MAP_HEIGHT = 220;
+export const NEARBY_MAP_HEIGHT = 240;
 
 function createPin(member: NearbyMember) {
   const { userId, lat, lng, distanceKm } = member;
@@ -49,6 +49,7 @@ export function NearbyMap({ circle, members, onOpenMember }: NearbyMapProps) {
         label="Map of members near you"
         height={NEARBY_MAP_HEIGHT}
         circle={circle}
+        focus={{ positions: [circle.center, ...members] }}
         pins={pins}
         renderPin={renderPin}
         hasApproximatePins

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
 import { useCuratedRows } from '@/features/content/presentation/hooks/useCuratedRows';
 import { formatCity } from '@/features/meetups/domain/groups';
 import { spacing } from '@/theme';
@@ -17,11 +18,6 @@ import { listNearest } from '../../domain/nearest';
 
 const SUGGESTION_COUNT = 3;
 
-const SUGGESTION_LISTS = {
-  churches: { title: 'Nearest churches', icon: Church, tone: 'secondary', path: '/churches' },
-  meetupGroups: { title: 'Nearest groups', icon: UsersRound, tone: 'primary', path: '/meet' },
-} as const;
-
 interface NobodyNearProps {
   origin: Position;
   radiusKm: SearchRadiusKm;
@@ -30,6 +26,8 @@ interface NobodyNearProps {
 
 export function NobodyNear({ origin, radiusKm, onChangeRadius }: NobodyNearProps) {
   const widerRadiusKm = SEARCH_RADII_KM.find((candidate) => candidate > radiusKm);
+  const churches = listNearest(useCuratedRows('churches') ?? [], origin, SUGGESTION_COUNT);
+  const groups = listNearest(useCuratedRows('meetupGroups') ?? [], origin, SUGGESTION_COUNT);
   return (
     <View style={styles.sections}>
       <EmptyState
@@ -43,35 +41,36 @@ export function NobodyNear({ origin, radiusKm, onChangeRadius }: NobodyNearProps
           }
         }
       />
-      <Suggestions collection="churches" origin={origin} />
-      <Suggestions collection="meetupGroups" origin={origin} />
+      {churches.length > 0 && (
+        <ListGroup title="Nearest churches">
+          {churches.map((church) => (
+            <DistanceRow
+              key={church.id}
+              icon={Church}
+              title={church.name}
+              subtitle={formatCity(church)}
+              distanceKm={church.distanceKm}
+              onPress={() => router.push(`/churches/${church.id}`)}
+            />
+          ))}
+        </ListGroup>
+      )}
+      {/* No distance is shown, because most groups have only the position of their city. */}
+      {groups.length > 0 && (
+        <ListGroup title="Nearest groups">
+          {groups.map((group) => (
+            <ListRow
+              key={group.id}
+              icon={UsersRound}
+              tone="primary"
+              title={group.name}
+              subtitle={formatCity(group)}
+              onPress={() => router.push(`/meet/${group.id}`)}
+            />
+          ))}
+        </ListGroup>
+      )}
     </View>
-  );
-}
-
-interface SuggestionsProps {
-  collection: keyof typeof SUGGESTION_LISTS;
-  origin: Position;
-}
-
-function Suggestions({ collection, origin }: SuggestionsProps) {
-  const { title, icon, tone, path } = SUGGESTION_LISTS[collection];
-  const nearestRows = listNearest(useCuratedRows(collection) ?? [], origin, SUGGESTION_COUNT);
-  if (nearestRows.length === 0) return null;
-  return (
-    <ListGroup title={title}>
-      {nearestRows.map(({ id, name, city, countryCode, distanceKm }) => (
-        <DistanceRow
-          key={id}
-          icon={icon}
-          tone={tone}
-          title={name}
-          subtitle={formatCity({ city, countryCode })}
-          distanceKm={distanceKm}
-          onPress={() => router.push(`${path}/${id}`)}
-        />
-      ))}
-    </ListGroup>
   );
 }
 

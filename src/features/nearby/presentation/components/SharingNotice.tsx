@@ -24,8 +24,7 @@ const NO_ACCESS_TEXTS = {
   },
   'services-off': {
     title: 'Location services are off',
-    message:
-      'They are off for every app on this phone. Turn them on in its settings to see who is nearby.',
+    message: 'Turn them on in your phone’s settings to see who is nearby.',
   },
 };
 

@@ -53,9 +53,13 @@ export function useShareRefresh() {
       return { outcome: 'restricted', time };
     }
 
+    // Recorded first, because an upload that fails here can still have reached the server.
     await recordProgress({ rowState: 'present' });
     await uploadLocationShare(backend, member.id, position, signal);
-    await recordProgress({ lastUpload: { position: roundPosition(position), time } });
+    await recordProgress({
+      rowState: 'present',
+      lastUpload: { position: roundPosition(position), time },
+    });
     return { outcome: 'shared', time };
   }
 
@@ -67,7 +71,7 @@ export function useShareRefresh() {
   });
 
   const refresh = useCallback(async () => {
-    await recheckAccess();
+    if ((await recheckAccess()).data !== 'granted') return;
     await queryClient.refetchQueries(
       { queryKey: locationShareKeys.refresh },
       { cancelRefetch: false },
