@@ -1,5 +1,4 @@
 import { useLocales } from 'expo-localization';
-import Clock from 'lucide-react-native/icons/clock';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { ScreenList } from '@/components/screen/ScreenList';
 import { SectionTitle } from '@/components/SectionTitle';
 import { SkeletonCards } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { HeroCard } from '@/features/content/presentation/components/HeroCard';
 import { useCuratedRows } from '@/features/content/presentation/hooks/useCuratedRows';
 import { useCuratedRefresh } from '@/features/content/presentation/hooks/useCuratedSync';
@@ -33,6 +33,7 @@ function renderGroup({ item: group }: { item: HelplineGroup }) {
 export function HelpScreen() {
   const helplines = useCuratedRows('helplines');
   const refreshHelplines = useCuratedRefresh('helplines');
+  const hasLargeText = useHasLargeText();
   // The phone's region setting needs neither a permission nor a connection.
   const [{ regionCode }] = useLocales();
   return (
@@ -45,15 +46,15 @@ export function HelpScreen() {
         header={
           <>
             <HeroCard>
-              <Text variant="quotation" color="onBrand">
+              {/* At a large text size, this would push the first number off the screen. */}
+              {!hasLargeText && (<Text variant="quotation" color="onBrand">
                 You matter, and you don’t have to carry this alone.
-              </Text>
+              </Text>)}
               <Text variant="label" color="onBrand">
                 If you are in danger right now, call your local emergency number.
               </Text>
             </HeroCard>
             <Note icon={EyeOff}>Calls and texts can show in a call log or bill.</Note>
-            <Note icon={Clock}>If one line doesn’t answer, please try another.</Note>
           </>
         }
         ListEmptyComponent={

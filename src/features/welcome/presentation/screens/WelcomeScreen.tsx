@@ -16,7 +16,8 @@ export function WelcomeScreen({ onFinish }: { onFinish: () => void }) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const gutter = { paddingHorizontal: useGutter() };
-  const artworkSize = Math.min(width * 0.72, height * (useHasLargeText() ? 0.18 : 0.32));
+  const hasLargeText = useHasLargeText();
+  const artworkSize = Math.min(width * 0.72, height * 0.32);
   const pagerRef = useRef<ScrollView>(null);
   const [slideIndex, setSlideIndex] = useState(0);
 
@@ -49,7 +50,7 @@ export function WelcomeScreen({ onFinish }: { onFinish: () => void }) {
             style={[styles.page, { width }]}
           >
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.slide, gutter]}>
-              <SlideArtwork slide={slide} size={artworkSize} />
+              {!hasLargeText && <SlideArtwork slide={slide} size={artworkSize} />}
               <View style={styles.texts}>
                 <Text role="heading" variant="title" align="center">
                   {slide.title}
