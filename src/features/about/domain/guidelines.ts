@@ -43,7 +43,7 @@ export const GUIDELINES: AboutDocument = {
     {
       heading: 'When something is wrong',
       paragraphs: [
-        'Open the menu on a post, reply, message or profile to report it or to block its author. Nobody but the editors learns who made a report.',
+        'Open the menu on a post, reply, message or profile to report it or to block its author. We don’t tell the author about either.',
         'We don’t tolerate abuse. Volunteer editors review reports, remove content and suspend accounts. They are not an emergency service.',
       ],
     },

@@ -47,9 +47,11 @@ export function HelpScreen() {
           <>
             <HeroCard>
               {/* At a large text size, this would push the first number off the screen. */}
-              {!hasLargeText && (<Text variant="quotation" color="onBrand">
-                You matter, and you don’t have to carry this alone.
-              </Text>)}
+              {!hasLargeText && (
+                <Text variant="quotation" color="onBrand">
+                  You matter, and you don’t have to carry this alone.
+                </Text>
+              )}
               <Text variant="label" color="onBrand">
                 If you are in danger right now, call your local emergency number.
               </Text>
