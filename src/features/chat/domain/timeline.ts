@@ -31,6 +31,8 @@ interface TimelineInput {
   storedMessages: Message[];
   /** Oldest first. */
   pendingMessages: PendingMessage[];
+  /** The room can have messages older than `storedMessages`. */
+  hasMore: boolean;
   userId: string;
   now: number;
 }
@@ -54,11 +56,11 @@ function mergeMessages({
 
 /** Newest first, as an inverted list takes them. */
 export function buildTimeline(input: TimelineInput): TimelineRow[] {
-  const { userId, now } = input;
+  const { hasMore, userId, now } = input;
   const messages = mergeMessages(input);
   const lastSent = messages.find(({ senderId, state }) => senderId === userId && state === 'sent');
 
-  return messages.map((message, index) => {
+  const rows = messages.map((message, index) => {
     const previous = messages[index + 1];
     const isFirstOfDay = !previous || !isSameDay(previous.sentAt, message.sentAt);
     const isAfterGap = isFirstOfDay || message.sentAt - previous.sentAt > MAX_GROUP_GAP_MS;
@@ -73,4 +75,6 @@ export function buildTimeline(input: TimelineInput): TimelineRow[] {
       isStateShown: message.state !== 'sent' || message === lastSent,
     };
   });
+  // A row's layout depends on the message before it, which the oldest loaded one lacks.
+  return hasMore ? rows.slice(0, -1) : rows;
 }

@@ -18,7 +18,13 @@ function createMessage(senderId: string | null, ageMinutes: number): Message {
 }
 
 function buildRows(storedMessages: Message[], pendingMessages: PendingMessage[] = []) {
-  return buildTimeline({ storedMessages, pendingMessages, userId: 'ana', now: NOW });
+  return buildTimeline({
+    storedMessages,
+    pendingMessages,
+    hasMore: false,
+    userId: 'ana',
+    now: NOW,
+  });
 }
 
 describe('buildTimeline', () => {
@@ -72,6 +78,18 @@ describe('buildTimeline', () => {
     ]);
 
     expect(rows.map((row) => row.isStateShown)).toEqual([false, true, false]);
+  });
+
+  it('holds back the oldest loaded message while older ones remain', () => {
+    const rows = buildTimeline({
+      storedMessages: [createMessage('joy', 1), createMessage('joy', 2)],
+      pendingMessages: [],
+      hasMore: true,
+      userId: 'ana',
+      now: NOW,
+    });
+
+    expect(rows).toMatchObject([{ id: 'joy-1', dayLabel: null }]);
   });
 
   it('changes no existing row when a message arrives', () => {

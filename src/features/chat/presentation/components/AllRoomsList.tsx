@@ -66,7 +66,7 @@ export function AllRoomsList({ filterChips, onShowDirectChats }: AllRoomsListPro
       emptyState={{
         icon: MessagesSquare,
         title: 'No discussions yet',
-        message: 'Someone is waiting to talk about the same thing as you.',
+        message: 'Someone else may be hoping to talk about the very same thing.',
         action: { label: 'Start a discussion', onPress: () => router.push('/new-discussion') },
       }}
     />

@@ -7,7 +7,7 @@ import { useMember } from '@/features/auth/presentation/hooks/useAccount';
 
 import { MessageList, type MessageListHandle } from './MessageList';
 import { RoomComposer, type RoomComposerHandle } from './RoomComposer';
-import { RoomIntro } from './RoomIntro';
+import { EmptyRoomIntro, RoomIntro } from './RoomIntro';
 import { RoomLayout } from './RoomLayout';
 import { SelectionBar } from './SelectionBar';
 import { SendRestrictionNotice } from './SendRestrictionNotice';
@@ -51,8 +51,8 @@ export function Conversation({
     storedMessages,
   );
   const rows = useMemo(
-    () => buildTimeline({ storedMessages, pendingMessages, userId: member.id, now }),
-    [storedMessages, pendingMessages, member.id, now],
+    () => buildTimeline({ storedMessages, pendingMessages, hasMore, userId: member.id, now }),
+    [storedMessages, pendingMessages, hasMore, member.id, now],
   );
 
   const editFailedMessage = useCallback(
@@ -103,7 +103,7 @@ export function Conversation({
       <MessageList
         ref={listRef}
         rows={rows}
-        intro={<RoomIntro room={room} />}
+        intro={rows.length > 0 ? <RoomIntro room={room} /> : <EmptyRoomIntro room={room} />}
         hasMore={hasMore}
         isSelecting={isSelecting}
         onLoadMore={onLoadMore}

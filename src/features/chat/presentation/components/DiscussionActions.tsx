@@ -11,7 +11,9 @@ import type { SheetAction } from '@/components/ActionSheet';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/Toast';
+import { isolateText } from '@/core/domain/displayText';
 import { useIsMemberVisible } from '@/features/members/presentation/hooks/useIsMemberVisible';
+import { useProfile } from '@/features/members/presentation/hooks/useProfile';
 import { useContentMenu } from '@/features/reports/presentation/hooks/useContentMenu';
 import { useServices } from '@/services/ServicesContext';
 
@@ -34,6 +36,8 @@ export function DiscussionActions({
   const { backend } = useServices();
   const { openMenu, menu } = useContentMenu();
   const isMemberVisible = useIsMemberVisible();
+  const creatorId = isMemberVisible(discussion.creatorId) ? discussion.creatorId : null;
+  const { data: creator } = useProfile(creatorId);
   const [isAboutOpen, setIsAboutOpen] = useState(false);
   const leaving = useMutation({
     mutationFn: () => leaveRoom(backend, discussion.id),
@@ -42,6 +46,7 @@ export function DiscussionActions({
 
   const aboutAction: SheetAction = {
     label: 'About this discussion',
+    description: creator ? `Started by ${isolateText(creator.displayName)}` : undefined,
     icon: Info,
     onPress: () => setIsAboutOpen(true),
   };
@@ -56,7 +61,7 @@ export function DiscussionActions({
     openMenu({
       title: discussion.title,
       target: { targetType: 'discussion', targetId: discussion.id, parentId: null },
-      authorId: isMemberVisible(discussion.creatorId) ? discussion.creatorId : null,
+      authorId: creatorId,
       actions: [aboutAction, ...messageActions, ...(hasJoined ? [leaveAction] : [])],
     });
   }

@@ -1,11 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { useScreenLayout } from '@/components/screen/screenLayout';
-import { Text } from '@/components/Text';
-import { createThemedStyles, radii } from '@/theme';
+import { createThemedStyles, radii, spacing, useTheme } from '@/theme';
 
 import { LoadingMore } from './LoadingMore';
 import { MessageRow, type MessageControls } from './MessageRow';
@@ -40,6 +40,7 @@ export function MessageList({
   ...controls
 }: MessageListProps) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { paddingBottom, paddingHorizontal } = useScreenLayout().contentPadding;
   const listRef = useRef<FlatList<TimelineRow>>(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
@@ -68,16 +69,8 @@ export function MessageList({
         // The list is flipped, so its top padding is at the bottom of the screen.
         contentContainerStyle={[styles.content, { paddingTop: paddingBottom, paddingHorizontal }]}
       />
-      {rows.length === 0 && (
-        <Text
-          variant="caption"
-          color="textSecondary"
-          align="center"
-          style={{ paddingBottom, paddingHorizontal }}
-        >
-          No messages yet. A simple hello is a good start.
-        </Text>
-      )}
+      {/* The same color at alpha 0: `transparent` is black, which would tint the fade gray. */}
+      <LinearGradient colors={[colors.background, `${colors.background}00`]} style={styles.fade} />
       {isScrolledBack && (
         <View style={[styles.jumpButton, { bottom: paddingBottom }]}>
           <IconButton icon={ArrowDown} label="Go to the newest message" onPress={scrollToNewest} />
@@ -91,6 +84,7 @@ const useStyles = createThemedStyles(({ shadows }) => ({
   fill: { flex: 1 },
   content: { flexGrow: 1 },
   intro: { flexGrow: 1, justifyContent: 'center' },
+  fade: { position: 'absolute', top: 0, width: '100%', height: spacing.xxl, pointerEvents: 'none' },
   jumpButton: {
     position: 'absolute',
     alignSelf: 'center',

@@ -24,7 +24,7 @@ export function RoomCard({ roomId, leading, title, caption, topic, isUnread }: R
   const lineLimit = hasLargeText ? 4 : 2;
   return (
     <TouchableCard
-      label={[title, isUnread && 'unread', caption, topic].filter(Boolean).join(', ')}
+      label={[isUnread && 'Unread', title, caption, topic].filter(Boolean).join(', ')}
       onPress={() => router.navigate(`/rooms/${roomId}`)}
       style={styles.card}
     >

@@ -1,6 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { setStringAsync } from 'expo-clipboard';
-import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
@@ -8,10 +6,9 @@ import { useCallback } from 'react';
 
 import type { SheetAction } from '@/components/ActionSheet';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { showToast } from '@/components/Toast';
 import { useSheetSubject } from '@/components/useSheetSubject';
 import { formatClockTime, formatDay } from '@/core/domain/formatTime';
-import { showErrorToast } from '@/core/presentation/showErrorToast';
+import { createCopyAction } from '@/core/presentation/createCopyAction';
 import { useContentMenu } from '@/features/reports/presentation/hooks/useContentMenu';
 import { useServices } from '@/services/ServicesContext';
 
@@ -24,14 +21,6 @@ interface FailedMessageHandlers {
   /** `null` in a room that has no composer. */
   onEdit: ((row: TimelineRow) => void) | null;
   onDiscard: (messageId: string) => void;
-}
-
-function createCopyAction(text: string): SheetAction {
-  return {
-    label: 'Copy text',
-    icon: Copy,
-    onPress: () => void setStringAsync(text).then(() => showToast('Copied'), showErrorToast),
-  };
 }
 
 function createDeleteAction(onPress: () => void): SheetAction {

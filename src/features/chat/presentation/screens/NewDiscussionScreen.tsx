@@ -78,7 +78,9 @@ function NewDiscussionForm() {
         limit={DISCUSSION_TOPIC_MAX_LENGTH}
         multiline
       />
-      <Note icon={Eye}>Every member can find this discussion, read it and join it.</Note>
+      <Note icon={Eye}>
+        Every member can read and join this discussion, and see that you started it.
+      </Note>
       <DiscardChangesDialog hasChanges={formState.isDirty && !creation.isSuccess} />
     </FormScreen>
   );

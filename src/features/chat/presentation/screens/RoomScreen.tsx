@@ -92,7 +92,7 @@ function UnavailableRoom() {
       <EmptyState
         icon={MessageCircleOff}
         title="This conversation is unavailable"
-        message="There are others waiting for you in Talk."
+        message="You’ll find other conversations in Talk."
         action={{
           label: 'Go to Talk',
           variant: 'secondary',
