@@ -206,6 +206,15 @@ describe('deleteAccount', () => {
     expect(Math.round((record?.expiresAt.toMillis() - Date.now()) / DAY_MS)).toBe(365);
   });
 
+  it('does not bar an unverified address that a suspended member holds', async () => {
+    const { id } = await createMember({ status: 'suspended' });
+    await admin.auth.updateUser(id, { email: 'joy@example.org', emailVerified: false });
+
+    await callDeleteAccount(id);
+
+    expect(await listDocuments('suspendedEmails')).toEqual([]);
+  });
+
   it('keeps a suspended member suspended under a tagged address', async () => {
     const { id } = await createMember({ email: 'sam@example.org', status: 'suspended' });
     await callDeleteAccount(id);

@@ -5,7 +5,7 @@ import { signInWithCustomToken } from 'firebase/auth';
 import { requestSignInCode, verifySignInCode } from '../../functions/src/auth';
 import { getSuspendedEmailRef } from '../../functions/src/auth/mailbox';
 import { getSignInCodeRef } from '../../functions/src/auth/signInCodes';
-import { createMember, listDocuments, Timestamp } from '../support/admin';
+import { admin, createMember, listDocuments, Timestamp } from '../support/admin';
 import { createVisitorClient } from '../support/client';
 import { listEmails, takeSignInCode } from '../support/inbox';
 import { runCallable } from '../support/runCallable';
@@ -106,6 +106,16 @@ describe('verifySignInCode', () => {
 
     const { user } = await signInWithCustomToken(createVisitorClient().auth, customToken);
     expect(user.uid).toBe(member.id);
+  });
+
+  it('does not sign in to an account that holds the address unverified', async () => {
+    const otherMember = await createMember();
+    await admin.auth.updateUser(otherMember.id, { email: EMAIL, emailVerified: false });
+
+    const { customToken } = await callVerify(EMAIL, await receiveCode());
+
+    const { user } = await signInWithCustomToken(createVisitorClient().auth, customToken);
+    expect(user).toMatchObject({ email: EMAIL, uid: expect.not.stringMatching(otherMember.id) });
   });
 
   it('refuses the correct code after five wrong ones under two spellings of the address', async () => {

@@ -45,8 +45,9 @@ export async function getDeletionRequest(userId: string): Promise<DeletionReques
 /** Frees the address for a new account, unless it was suspended. The caller must list `hashKey`. */
 export async function deleteAuthUser({ id, wasSuspended }: DeletionRequest): Promise<void> {
   try {
-    const { email } = await auth.getUser(id);
-    if (wasSuspended && email) await recordSuspendedEmail(email);
+    const { email, emailVerified } = await auth.getUser(id);
+    // An unverified address can be someone else's.
+    if (wasSuspended && email && emailVerified) await recordSuspendedEmail(email);
     await auth.deleteUser(id);
   } catch (error) {
     if (!hasErrorCode(error, 'auth/user-not-found')) throw error;

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { parseDocument } from '@emmaus/contracts/document';
 import { MAX_WRONG_ATTEMPTS_PER_CODE, verifySignInCodeContract } from '@emmaus/contracts/signIn';
 
@@ -39,13 +41,19 @@ function redeemCode(email: string, code: string): Promise<Redemption> {
   });
 }
 
+/** A client can put any unverified address on its own Auth user, to have the owner sign in to it. */
+async function releaseUnverifiedEmail(userId: string): Promise<void> {
+  await auth.updateUser(userId, { email: `${randomUUID()}@unverified.invalid` });
+}
+
 /** A suspended member keeps access to the existing account, to export or delete it. */
 async function getOrCreateUserId(email: string): Promise<string> {
   const [existingUser] = (await auth.getUsers([{ email }])).users;
   if (existingUser) {
     const interruptedDeletion = await getDeletionRequest(existingUser.uid);
-    if (!interruptedDeletion) return existingUser.uid;
-    await deleteAuthUser(interruptedDeletion);
+    if (interruptedDeletion) await deleteAuthUser(interruptedDeletion);
+    else if (existingUser.emailVerified) return existingUser.uid;
+    else await releaseUnverifiedEmail(existingUser.uid);
   }
 
   await assertMailboxNotSuspended(email);
