@@ -1,6 +1,6 @@
 import type { Database } from 'sql.js';
 
-import { getTileId, TOWN_COORDINATE_SCALE } from '@/features/map/domain/assetFormat';
+import { getTileAt, getTileId, TOWN_COORDINATE_SCALE } from '@/features/map/domain/assetFormat';
 import { projectPosition } from '@/features/map/domain/projection';
 
 import type { SourceTown } from './sources';
@@ -26,11 +26,10 @@ export function writeTownTable(database: Database, towns: SourceTown[]): void {
   const occupiedCellIds = new Set<number>();
 
   for (const { name, population, position } of towns) {
-    const { x, y } = projectPosition(position);
-    const cellIds = Array.from({ length: MAX_LABEL_ZOOM + 1 }, (_, zoom) => {
-      const z = zoom + CELL_ZOOM_OFFSET;
-      return getTileId({ z, x: Math.floor(x * 2 ** z), y: Math.floor(y * 2 ** z) });
-    });
+    const point = projectPosition(position);
+    const cellIds = Array.from({ length: MAX_LABEL_ZOOM + 1 }, (_, zoom) =>
+      getTileId(getTileAt(point, zoom + CELL_ZOOM_OFFSET)),
+    );
     const minZoom = cellIds.findIndex(
       (cellId, zoom) => !occupiedCellIds.has(cellId) && population >= (MIN_POPULATIONS[zoom] ?? 0),
     );

@@ -56,6 +56,11 @@ describe('the map', () => {
 });
 
 describe('the camera', () => {
+  it('shows the surrounding towns of a single pin where tiles are coarse', async () => {
+    await openMap({ pins: [createPin('Pin in Williamsburg', 37.27, -76.71)] });
+    expect(await screen.findByText('Surry', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
   it('doubles the scale on "Zoom in"', async () => {
     await openMap({ circle });
     await press('Zoom in');

@@ -1,5 +1,7 @@
 // What scripts/map/ writes and the app reads. Run `npm run map:build` after changing a value.
 
+import type { WorldPoint } from './projection';
+
 export interface TileAddress {
   z: number;
   x: number;
@@ -13,6 +15,10 @@ export const MAX_TILE_ZOOM = 12;
 /** Unique across zooms, and greater for a tile than for its ancestors. */
 export function getTileId({ z, x, y }: TileAddress): number {
   return 4 ** z + x * 2 ** z + y;
+}
+
+export function getTileAt({ x, y }: WorldPoint, z: number): TileAddress {
+  return { z, x: Math.floor(x * 2 ** z), y: Math.floor(y * 2 ** z) };
 }
 
 /** Town coordinates are stored as integers, in degrees times this factor. */

@@ -29,18 +29,22 @@ const CHARACTER_WIDTH = 7;
 const LABEL_GAP = 16;
 /** How far a label's edge moves from its town to clear a pin there. */
 const PIN_CLEARANCE = 24;
-/** Where a label is tried, in order: on its town, below, above, to each side, then diagonally. */
-const PLACEMENTS = [
-  [0, 0],
+
+type Direction = [x: number, y: number];
+
+const VERTICAL_DIRECTIONS: Direction[] = [
   [0, 1],
   [0, -1],
+];
+/** These move a label far from its town, so only the largest town, which must be named, uses them. */
+const SIDEWAYS_DIRECTIONS: Direction[] = [
   [-1, 0],
   [1, 0],
   [-0.6, 0.8],
   [0.6, 0.8],
   [-0.6, -0.8],
   [0.6, -0.8],
-] as const;
+];
 
 function isOverlapping(first: ScreenBox, second: ScreenBox, gap = 0): boolean {
   return (
@@ -53,8 +57,8 @@ function isInside({ x, y, width, height }: ScreenBox, size: Size): boolean {
   return Math.min(x, size.width - x) >= width / 2 && Math.min(y, size.height - y) >= height;
 }
 
-function listPlacements({ x, y, width, height }: ScreenBox): ScreenBox[] {
-  return PLACEMENTS.map(([directionX, directionY]) => ({
+function listPlacements({ x, y, width, height }: ScreenBox, directions: Direction[]): ScreenBox[] {
+  return directions.map(([directionX, directionY]) => ({
     x: x + directionX * (width / 2 + PIN_CLEARANCE),
     y: y + directionY * (height / 2 + PIN_CLEARANCE),
     width,
@@ -80,12 +84,14 @@ export function selectLabels(
     !controlBoxes.some((controlBox) => isOverlapping(box, controlBox)) &&
     !labelBoxes.some((labelBox) => isOverlapping(box, labelBox, LABEL_GAP));
 
-  for (const { name, position } of towns) {
+  for (const [index, { name, position }] of towns.entries()) {
     const size = { width: (name.length + 2) * CHARACTER_WIDTH, height: LABEL_HEIGHT };
     const centeredBox = { ...getScreenPoint(viewport, projectPosition(position)), ...size };
-    const box = (isUnderPin(centeredBox) ? listPlacements(centeredBox) : [centeredBox]).find(
-      isFree,
-    );
+    const directions = [...VERTICAL_DIRECTIONS, ...(index === 0 ? SIDEWAYS_DIRECTIONS : [])];
+    const placements = isUnderPin(centeredBox)
+      ? listPlacements(centeredBox, directions)
+      : [centeredBox];
+    const box = placements.find(isFree);
     if (!box) continue;
     labelBoxes.push(box);
     labels.push({

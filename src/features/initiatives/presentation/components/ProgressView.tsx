@@ -3,7 +3,6 @@ import List from 'lucide-react-native/icons/list';
 import Sprout from 'lucide-react-native/icons/sprout';
 
 import { Card } from '@/components/Card';
-import { ChipRow, ChoiceChips } from '@/components/ChipRow';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { SectionTitle } from '@/components/SectionTitle';
@@ -14,6 +13,7 @@ import { radii } from '@/theme';
 
 import { AsOfNote } from './AsOfNote';
 import { INITIATIVE_MAP_HEIGHT, InitiativeMap } from './InitiativeMap';
+import { InitiativePicker } from './InitiativePicker';
 import { useInitiativesRefresh, useRegionProgress } from '../hooks/useRegionProgress';
 import { REGION_TEXTS } from '../regionTexts';
 
@@ -51,13 +51,11 @@ export function ProgressView() {
 
   return (
     <>
-      <ChipRow>
-        <ChoiceChips
-          options={initiatives.map(({ id, name }) => ({ value: id, label: name }))}
-          value={initiative.id}
-          onChange={(id) => router.setParams({ initiativeId: id, focusedCode: '' })}
-        />
-      </ChipRow>
+      <InitiativePicker
+        options={initiatives.map(({ id, name }) => ({ value: id, label: name }))}
+        value={initiative.id}
+        onChange={(id) => router.setParams({ initiativeId: id, focusedCode: '' })}
+      />
       <InitiativeMap
         initiative={initiative}
         regions={regions}

@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import { mapColors } from '@/theme/mapColors';
 
 import { createFakeDatabase } from '../../../../../test/support/fakes/fakeDatabase';
-import { TILE_SIZE_PX } from '../../domain/assetFormat';
+import { getTileAt, TILE_SIZE_PX } from '../../domain/assetFormat';
 import { projectPosition } from '../../domain/projection';
 import { MAX_ZOOM } from '../../domain/viewport';
 import { readTiles } from '../tile.repository';
@@ -16,12 +16,7 @@ const ASSET_DIRECTORY = path.resolve(__dirname, '../../../../../assets/map');
 const database = createFakeDatabase();
 
 async function readDeepestTile(position: Position, scheme: 'light' | 'dark') {
-  const { x, y } = projectPosition(position);
-  const address = {
-    z: MAX_ZOOM,
-    x: Math.floor(x * 2 ** MAX_ZOOM),
-    y: Math.floor(y * 2 ** MAX_ZOOM),
-  };
+  const address = getTileAt(projectPosition(position), MAX_ZOOM);
   return (await readTiles(database, [address], scheme))[0]!;
 }
 

@@ -49,7 +49,7 @@ describe('selectLabels', () => {
     });
   });
 
-  it('moves a label beside a column of pins', () => {
+  it('moves the first label beside a column of pins', () => {
     const pinBoxes = [60, 100, 140].map((y) => createBox(100, y));
     expect(placeLabels({ City: [100, 100] }, { pinBoxes })).toEqual({ City: [55, 100] });
   });

@@ -9,7 +9,7 @@ import { listControlBoxes, MapControls } from './MapControls';
 import type { MapPin } from '../../domain/map.types';
 import { findRegionCode } from '../../domain/regions';
 import { listViewportTiles } from '../../domain/tiles';
-import { MAX_ZOOM, type Size } from '../../domain/viewport';
+import { MAX_ZOOM, type Camera, type Size } from '../../domain/viewport';
 import { useFittedCamera } from '../hooks/useFittedCamera';
 import { useMapCamera } from '../hooks/useMapCamera';
 import { useRegions, useTiles } from '../hooks/useMapData';
@@ -19,17 +19,18 @@ import { useTownMarkers } from '../hooks/useTownMarkers';
 /** Region outlines are simplified, and look crude any closer. */
 const REGION_MAX_ZOOM = 6;
 
-/** Decides what the map shows, for whichever renderer draws it. */
-export function MapContent<Pin extends MapPin>({
+type MapContentProps<Pin extends MapPin> = AppMapProps<Pin> & { size: Size };
+
+function FittedMap<Pin extends MapPin>({
   size,
+  fittedCamera,
+  maxZoom,
   ...props
-}: AppMapProps<Pin> & { size: Size }) {
+}: MapContentProps<Pin> & { fittedCamera: Camera; maxZoom: number }) {
   const { circle, regions, onPress, isStatic = false } = props;
   const { MapView } = useServices().map;
-  const maxZoom = regions ? REGION_MAX_ZOOM : MAX_ZOOM;
 
   const [pressedPosition, setPressedPosition] = useState<Position | null>(null);
-  const fittedCamera = useFittedCamera(props, size, maxZoom);
   const { camera, requestedCamera, setCamera, requestCamera } = useMapCamera(
     fittedCamera,
     pressedPosition,
@@ -51,8 +52,7 @@ export function MapContent<Pin extends MapPin>({
     if (regionShapes) regions?.onSelect(findRegionCode(regionShapes, position, camera.zoom));
   }
 
-  if (!tiles || (regions && !regionShapes))
-    return <Skeleton height={size.height} borderRadius={0} />;
+  if (!tiles || (regions && !regionShapes)) return <Skeleton height={size.height} />;
   return (
     <>
       <MapView
@@ -75,4 +75,12 @@ export function MapContent<Pin extends MapPin>({
       />
     </>
   );
+}
+
+/** Decides what the map shows, for whichever renderer draws it. */
+export function MapContent<Pin extends MapPin>(props: MapContentProps<Pin>) {
+  const maxZoom = props.regions ? REGION_MAX_ZOOM : MAX_ZOOM;
+  const fittedCamera = useFittedCamera(props, props.size, maxZoom);
+  if (!fittedCamera) return <Skeleton height={props.size.height} />;
+  return <FittedMap {...props} fittedCamera={fittedCamera} maxZoom={maxZoom} />;
 }
