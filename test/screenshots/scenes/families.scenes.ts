@@ -54,7 +54,11 @@ export const scenes: Scene[] = [
     name: 'state',
     path: '/families',
     async act(page) {
+      await page.getByText('Tap a country').waitFor();
+      const largeTextPicker = page.getByRole('button', { name: /^Topic/ });
+      if (await largeTextPicker.isVisible()) await largeTextPicker.click();
       await page.getByRole('radio', { name: /conversion therapy/ }).click();
+      await page.getByRole('dialog').waitFor({ state: 'hidden' });
       await pressRegion(page, 'US-CO');
     },
     expectedText: 'Since March 31, 2026',
