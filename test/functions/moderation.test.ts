@@ -171,6 +171,22 @@ describe('suspendMember', () => {
     expect(await readDocument('users/sam')).toMatchObject({ status: 'suspended' });
   });
 
+  it('suspends a member who has no Auth user', async () => {
+    await admin.auth.deleteUser('sam');
+
+    await suspendMember('sam');
+
+    expect(await readDocument('users/sam')).toMatchObject({ status: 'suspended' });
+  });
+
+  it('does not record an unverified address', async () => {
+    await admin.auth.updateUser('sam', { email: 'ana@example.org', emailVerified: false });
+
+    await suspendMember('sam');
+
+    expect(await listDocuments('suspendedEmails')).toEqual([]);
+  });
+
   it('deletes the location share', async () => {
     await admin.firestore.doc('locationShares/sam').set({ userId: 'sam' });
 

@@ -2,7 +2,7 @@ import { deleteAccountContract } from '@emmaus/contracts/account';
 import { reinstateMemberContract, suspendMemberContract } from '@emmaus/contracts/moderation';
 import { createReportContract, type ReportTarget } from '@emmaus/contracts/reports';
 import { deletePostContract, updatePostContract } from '@emmaus/contracts/wall';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { doc, getDocFromServer } from 'firebase/firestore';
 
 import { seedBlock } from '../../dev/demo/seedBlock';
@@ -149,6 +149,21 @@ describe('the reports queue', () => {
     await screen.findByText('All is well');
     expect(await readDocument('users/sam')).toMatchObject({ status: 'suspended' });
     expect(await listStates('posts')).toEqual(expectedPostStates);
+  });
+
+  it('updates the count on the console after an action', async () => {
+    await reportTarget();
+    await renderApp('/editor', { member: editor });
+    await screen.findByText('1');
+    await press('Open reports');
+
+    await press('Dismiss');
+    await press('Dismiss and keep content');
+    await waitForTextRemoval('Dismiss and keep content');
+    await press('Go back');
+
+    const queueCard = await screen.findByRole('button', { name: 'Open reports' });
+    await waitFor(() => expect(queueCard).toHaveTextContent(/^0\s*Open reports/));
   });
 
   it('is closed to a member', async () => {

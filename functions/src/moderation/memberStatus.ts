@@ -9,10 +9,6 @@ export async function setMemberStatus(
   userId: string,
   status: 'active' | 'suspended',
 ): Promise<void> {
-  const [authUser] = (await auth.getUsers([{ uid: userId }])).users;
-  const email = authUser?.email;
-  if (!email) throw new RefusalError('member-unavailable', 'userId has no Auth user');
-
   await firestore.runTransaction(async (transaction) => {
     const profile = await transaction.get(users.doc(userId));
     // Overwriting `deleted` would abandon an account deletion that is in progress.
@@ -22,6 +18,10 @@ export async function setMemberStatus(
     transaction.update(profile.ref, { status });
   });
 
-  if (status === 'suspended') await recordSuspendedEmail(email);
-  else await getSuspendedEmailRef(email).delete();
+  // A client can delete its Auth user, or give it someone else's address, which stays unverified.
+  const [authUser] = (await auth.getUsers([{ uid: userId }])).users;
+  if (!authUser?.email || !authUser.emailVerified) return;
+
+  if (status === 'suspended') await recordSuspendedEmail(authUser.email);
+  else await getSuspendedEmailRef(authUser.email).delete();
 }

@@ -79,6 +79,7 @@ export function ReportCard({ group: { reports, flag }, onAction }: ReportCardPro
               tone={reason === 'danger' ? 'error' : 'warning'}
             />
           ))}
+          {isSuspended && <Badge label="Already suspended" />}
         </View>
         {reports.map(
           ({ id, details }) =>

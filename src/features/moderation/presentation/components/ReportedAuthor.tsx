@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 
-import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 import { formatTimeAgo } from '@/core/domain/formatTime';
 import { useNow } from '@/core/presentation/hooks/useNow';
@@ -17,9 +16,6 @@ export function ReportedAuthor({ authorId }: { authorId: string | null }) {
       leading={<MemberAvatar userId={authorId} size={44} />}
       title={name}
       subtitle={author ? `Joined · ${formatTimeAgo(author.createdAt, now)}` : undefined}
-      trailing={
-        author?.status === 'suspended' ? <Badge label="Suspended" tone="error" /> : undefined
-      }
       onPress={author ? () => router.push(`/members/${author.id}`) : undefined}
     />
   );
