@@ -102,11 +102,11 @@ describe('blocking', () => {
     await renderApp('/', { member: ana });
     await screen.findByText('Talk by Ben');
     router.navigate('/talk');
-    await screen.findByLabelText(/^Sunday homily, unread/);
+    await screen.findByLabelText(/^Unread, Sunday homily/);
 
     await ana.call(blockMemberContract, { userId: 'ben' });
 
-    expect(await screen.findByLabelText(/^Sunday homily, (?!unread)/)).toBeVisible();
+    expect(await screen.findByLabelText(/^Sunday homily/)).toBeVisible();
     for (const [path, loadedText] of [
       ['/', 'Words of Hope'],
       ['/rooms/room', 'Own message'],
