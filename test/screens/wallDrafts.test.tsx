@@ -18,6 +18,14 @@ async function writeDraft(text: string) {
   return app;
 }
 
+describe('the composer', () => {
+  it('says that every member can read the post', async () => {
+    await renderApp('/new-post', { member: await createMember() });
+
+    expect(await screen.findByText('Every member can read this, with your name.')).toBeVisible();
+  });
+});
+
 describe('a post draft', () => {
   it('restores its 1,500 characters, addressee and question flag after the process is killed', async () => {
     const text = 'Lord '.repeat(300);

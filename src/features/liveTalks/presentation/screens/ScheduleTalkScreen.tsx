@@ -91,7 +91,7 @@ function TalkForm({ roomId }: { roomId: string }) {
         control={control}
         name="topic"
         label="Topic"
-        placeholder="What will you talk about?"
+        placeholder="What is it about?"
         limit={TALK_TOPIC_MAX_LENGTH}
       />
       <Controller

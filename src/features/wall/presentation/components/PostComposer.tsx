@@ -2,6 +2,7 @@ import { postContentSchema, type PostContent } from '@emmaus/contracts/wall';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import Eye from 'lucide-react-native/icons/eye';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -10,6 +11,7 @@ import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { playLightHaptic } from '@/components/haptics';
 import { IconButton } from '@/components/IconButton';
+import { Note } from '@/components/Note';
 import { FormScreen } from '@/components/screen/FormScreen';
 import { navigateBack } from '@/components/screen/navigateBack';
 import { showToast } from '@/components/Toast';
@@ -72,11 +74,17 @@ export function PostComposer({ initialContent }: { initialContent: PostContent }
         )
       }
       footer={
-        <Button
-          label="Post"
-          isBusy={creation.isPending || creation.isSuccess}
-          onPress={handleSubmit((content) => creation.mutate(content, { onSuccess: navigateBack }))}
-        />
+        <>
+          {/* In the footer, so that the keyboard cannot cover it. */}
+          <Note icon={Eye}>Every member can read this, with your name.</Note>
+          <Button
+            label="Post"
+            isBusy={creation.isPending || creation.isSuccess}
+            onPress={handleSubmit((content) =>
+              creation.mutate(content, { onSuccess: navigateBack }),
+            )}
+          />
+        </>
       }
     >
       {!isOnline && (

@@ -27,7 +27,6 @@ export function PostFields({ control }: { control: Control<PostContent> }) {
         control={control}
         name="text"
         label="Your words"
-        hint="Every member can read this post and see your name, whoever it is addressed to."
         placeholder={PLACEHOLDERS[addressee.value]}
         limit={POST_MAX_LENGTH}
         scrollEnabled={false}

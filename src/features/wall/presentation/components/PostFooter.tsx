@@ -48,7 +48,11 @@ export function PostFooter({ post, hasNewReplies, onOpenReplies }: PostFooterPro
           </Text>
         </Touchable>
       )}
-      {hasNewReplies && <Badge label="New replies" tone="primary" />}
+      {hasNewReplies && (
+        <View style={styles.action}>
+          <Badge label="New replies" tone="primary" />
+        </View>
+      )}
     </View>
   );
 }
