@@ -1,6 +1,11 @@
 import { AppError } from '@/core/domain/AppError';
 import type { DatabaseService, SqlParameter } from '@/services/database/database.types';
 
+import {
+  buildPairExpressions,
+  buildPhraseExpression,
+  buildTermExpressions,
+} from './matchExpressions';
 import bibleAsset from '../../../../assets/bible/asv-v1.db';
 import type { Testament } from '../domain/books';
 import { rankClosestVerseIds } from '../domain/closestVerses';
@@ -98,41 +103,23 @@ export async function readExcerpts(
   );
 }
 
-function buildTermExpression({ word, asvWording, isPrefix }: SearchTerm): string {
-  const token = isPrefix ? `${word}*` : word;
-  return asvWording ? `(${token} OR "${asvWording}")` : token;
-}
+const MATCHING_ROWS = 'verse_index WHERE verse_index MATCH ? AND docid BETWEEN ? AND ?';
 
-function buildPhraseExpression(terms: SearchTerm[]): string {
-  const typedPhrase = terms.map(({ word }) => word).join(' ');
-  const asvPhrase = terms.map(({ word, asvWording }) => asvWording ?? word).join(' ');
-  return typedPhrase === asvPhrase ? `"${typedPhrase}"` : `"${typedPhrase}" OR "${asvPhrase}"`;
-}
-
-async function rankVerseIds(
-  database: DatabaseService,
-  terms: SearchTerm[],
-  testament: SearchRequest['testament'],
-) {
-  // One JSON array is far cheaper to pass out of SQLite than thousands of rows.
-  async function findVerseIds(expression: string): Promise<number[]> {
-    const [row] = await selectRows<{ ids: string }>(
-      database,
-      `SELECT json_group_array(docid) AS ids FROM verse_index
-       WHERE verse_index MATCH ? AND docid BETWEEN ? AND ?`,
-      [expression, ...VERSE_ID_RANGES[testament]],
-    );
-    return row ? JSON.parse(row.ids) : [];
-  }
-
-  const termExpressions = [...new Set(terms.map(buildTermExpression))];
-  const allTermIds = await findVerseIds(termExpressions.join(' AND '));
-  if (allTermIds.length === 0) {
-    const verseIdsByTerm = await Promise.all(termExpressions.map(findVerseIds));
-    return { verseIds: rankClosestVerseIds(verseIdsByTerm), isApproximate: true };
-  }
-  const phraseIds = allTermIds.length > 1 ? await findVerseIds(buildPhraseExpression(terms)) : [];
-  return { verseIds: [...new Set([...phraseIds, ...allTermIds])], isApproximate: false };
+function createVerseIndex(database: DatabaseService, testament: SearchRequest['testament']) {
+  const idRange = VERSE_ID_RANGES[testament];
+  return {
+    /** One JSON array costs far less to return than thousands of rows. */
+    async findAllIds(expression: string): Promise<number[]> {
+      const sql = `SELECT json_group_array(docid) AS ids FROM ${MATCHING_ROWS}`;
+      const [row] = await selectRows<{ ids: string }>(database, sql, [expression, ...idRange]);
+      return row ? JSON.parse(row.ids) : [];
+    },
+    async findFirstIds(expression: string, limit: number): Promise<number[]> {
+      const sql = `SELECT docid AS id FROM ${MATCHING_ROWS} LIMIT ?`;
+      const rows = await selectRows<{ id: number }>(database, sql, [expression, ...idRange, limit]);
+      return rows.map(({ id }) => id);
+    },
+  };
 }
 
 export async function searchVerses(
@@ -142,7 +129,22 @@ export async function searchVerses(
   const terms = parseSearchTerms(query);
   if (terms.length === 0) return { terms, verses: [], totalCount: 0, isApproximate: false };
 
-  const { verseIds, isApproximate } = await rankVerseIds(database, terms, testament);
-  const verses = await readVerses(database, verseIds.slice(0, limit));
-  return { terms, verses, totalCount: verseIds.length, isApproximate };
+  const { findAllIds, findFirstIds } = createVerseIndex(database, testament);
+  const termExpressions = buildTermExpressions(terms);
+  const matchIds = await findAllIds(termExpressions.join(' AND '));
+
+  if (matchIds.length === 0) {
+    const closestIds = rankClosestVerseIds(
+      await Promise.all(termExpressions.map(findAllIds)),
+      await Promise.all(buildPairExpressions(terms).map(findAllIds)),
+    );
+    const verses = await readVerses(database, closestIds.slice(0, limit));
+    return { terms, verses, totalCount: verses.length, isApproximate: true };
+  }
+
+  const phraseIds =
+    matchIds.length > 1 ? await findFirstIds(buildPhraseExpression(terms), limit) : [];
+  const rankedIds = [...new Set([...phraseIds, ...matchIds.slice(0, limit)])];
+  const verses = await readVerses(database, rankedIds.slice(0, limit));
+  return { terms, verses, totalCount: matchIds.length, isApproximate: false };
 }

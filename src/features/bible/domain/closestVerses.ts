@@ -1,24 +1,29 @@
 const VERSE_COUNT = 31_086;
-const MAX_RESULT_COUNT = 10;
+
+function sumWeights(verseIdLists: number[][], getWeight: (verseIds: number[]) => number) {
+  const sums = new Map<number, number>();
+  for (const verseIds of verseIdLists) {
+    const weight = getWeight(verseIds);
+    for (const verseId of verseIds) sums.set(verseId, (sums.get(verseId) ?? 0) + weight);
+  }
+  return sums;
+}
 
 /**
- * Ranks the verses that have at least two, and at least half, of a query's terms. Each term weighs
- * its inverse document frequency.
+ * Ranks the verses that have at least two, and at least half, of a query's terms. Each term, and
+ * each pair of adjacent terms, weighs its inverse document frequency.
  */
-export function rankClosestVerseIds(verseIdsByTerm: number[][]): number[] {
-  const scores = new Map<number, { termCount: number; weight: number }>();
-  for (const verseIds of verseIdsByTerm) {
-    const termWeight = Math.log(VERSE_COUNT / verseIds.length);
-    for (const verseId of verseIds) {
-      const { termCount, weight } = scores.get(verseId) ?? { termCount: 0, weight: 0 };
-      scores.set(verseId, { termCount: termCount + 1, weight: weight + termWeight });
-    }
-  }
-
+export function rankClosestVerseIds(
+  verseIdsByTerm: number[][],
+  verseIdsByPair: number[][],
+): number[] {
   const minTermCount = Math.max(2, verseIdsByTerm.length / 2);
+  const termCounts = sumWeights(verseIdsByTerm, () => 1);
+  const scores = sumWeights([...verseIdsByTerm, ...verseIdsByPair], (verseIds) =>
+    Math.log(VERSE_COUNT / verseIds.length),
+  );
   return [...scores]
-    .filter(([, { termCount }]) => termCount >= minTermCount)
-    .sort(([, first], [, second]) => second.weight - first.weight)
-    .slice(0, MAX_RESULT_COUNT)
+    .filter(([verseId]) => (termCounts.get(verseId) ?? 0) >= minTermCount)
+    .sort(([, firstScore], [, secondScore]) => secondScore - firstScore)
     .map(([verseId]) => verseId);
 }

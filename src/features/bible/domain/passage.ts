@@ -75,6 +75,14 @@ export function extractPassage(passage: Passage, chapterVerses: Verse[]): Excerp
   return { book, chapter, verseNumbers: verses.map(({ verse }) => verse), text: texts.join(' ') };
 }
 
+/** Falls back to the adjacent verses when the chapter has none of those in `passage`. */
+export function extractPassageOrNeighbors(passage: Passage, chapterVerses: Verse[]): Excerpt {
+  const excerpt = extractPassage(passage, chapterVerses);
+  if (excerpt.verseNumbers.length > 0) return excerpt;
+  const verseNumbers = passage.verseNumbers.flatMap((verse) => [verse - 1, verse + 1]);
+  return extractPassage({ ...passage, verseNumbers }, chapterVerses);
+}
+
 /** Names no app, because that could out the sender. */
 export function formatQuotation(excerpt: Excerpt): string {
   return `“${excerpt.text}”\n${formatPassage(excerpt)} (ASV)`;

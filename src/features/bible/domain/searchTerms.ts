@@ -14,7 +14,13 @@ const ASV_WORDINGS = new Map([
   ['your', 'thy'],
 ]);
 
-const MIN_QUERY_LENGTH = 2;
+/** Often misremembered: "Come to me" is "Come unto me" in the ASV. */
+const CONNECTIVES = new Set(
+  'to unto in for with from that which as but it is are was be shall'.split(' '),
+);
+
+/** "I", "O" or a word just begun. */
+const SINGLE_LETTER = /^[a-z]$/;
 
 export interface SearchTerm {
   /** Only lowercase letters and digits, so it is never FTS syntax. */
@@ -24,14 +30,21 @@ export interface SearchTerm {
   isPrefix: boolean;
 }
 
+/** Connectives are required only in a query that has nothing else. Every term affects the ranking. */
+export function selectRequiredTerms(terms: SearchTerm[]): SearchTerm[] {
+  const wordTerms = terms.filter(({ word }) => !SINGLE_LETTER.test(word));
+  const contentTerms = wordTerms.filter(({ word }) => !CONNECTIVES.has(word));
+  return contentTerms.length > 0 ? contentTerms : wordTerms;
+}
+
+/** Empty unless the query has a required term. */
 export function parseSearchTerms(query: string): SearchTerm[] {
-  const words = tokenizeWords(query);
-  if (words.join('').length < MIN_QUERY_LENGTH) return [];
-  return words.map((word, index) => ({
+  const terms = tokenizeWords(query).map((word, index, words) => ({
     word,
     asvWording: ASV_WORDINGS.get(word),
-    isPrefix: index === words.length - 1,
+    isPrefix: index === words.length - 1 && !SINGLE_LETTER.test(word) && !CONNECTIVES.has(word),
   }));
+  return selectRequiredTerms(terms).length > 0 ? terms : [];
 }
 
 function matchesToken({ word, asvWording, isPrefix }: SearchTerm, token: string): boolean {
@@ -50,10 +63,9 @@ export function splitByMatches(
   for (const { 0: word, index } of text.matchAll(/[a-z][a-z’-]*/gi)) {
     const tokens = [...tokenizeWords(word), ...tokenizeWordParts(word)];
     if (!tokens.some((token) => terms.some((term) => matchesToken(term, token)))) continue;
-    segments.push(
-      { text: text.slice(endIndex, index), isMatch: false },
-      { text: word, isMatch: true },
-    );
+    const gap = text.slice(endIndex, index);
+    // A space between two matches is highlighted with them.
+    segments.push({ text: gap, isMatch: gap === ' ' }, { text: word, isMatch: true });
     endIndex = index + word.length;
   }
   return [...segments, { text: text.slice(endIndex), isMatch: false }];

@@ -38,6 +38,7 @@ describe('searchVerses', () => {
     ['"earth', 'earth'],
     ['love AND', 'love'],
     ['Beth-el', 'Bethel'],
+    ['green pastures h', 'green pastures'],
   ])('matches %s like %s', async (query, equivalentQuery) => {
     const references = await findReferences(query);
 
@@ -79,6 +80,7 @@ describe('searchVerses', () => {
   it.each([
     ['The Lord is my shepherd', 'Ps 23:1'],
     ['faith, hope and love', '1Cor 13:13'],
+    ['Come to me, all that labor', 'Matt 11:28'],
     ['burnt offerings', 'Gen 8:20'],
     ['Jesus wep', 'Matt 26:75'],
   ])('finds "%s" first in %s', async (query, expectedReference) => {
@@ -113,11 +115,13 @@ describe('searchVerses', () => {
   });
 
   it('offers the closest verses for the wording of another translation', async () => {
-    const result = await runSearch('Come to me, all who labor and are heavy laden', { limit: 1 });
+    const result = await runSearch('I can do all things through Christ who strengthens me', {
+      limit: 1,
+    });
 
     expect(result).toMatchObject({
       isApproximate: true,
-      verses: [{ book: 'Matt', chapter: 11, verse: 28 }],
+      verses: [{ book: 'Phil', chapter: 4, verse: 13 }],
     });
   });
 });

@@ -2,6 +2,7 @@ import {
   decodePassage,
   encodePassage,
   extractPassage,
+  extractPassageOrNeighbors,
   formatPassage,
   getAdjacentChapter,
   type Passage,
@@ -47,4 +48,12 @@ it('marks skipped verses in an excerpt with an ellipsis', () => {
   const verses = [28, 29, 37, 38].map((verse) => ({ ...ROMANS_8, verse, text: `v${verse}` }));
 
   expect(extractPassage(ROMANS_8, verses).text).toBe('v28 … v37 v38');
+});
+
+it('offers the verses around an omitted one', () => {
+  const verses = [35, 36, 38].map((verse) => ({ ...ROMANS_8, verse, text: `v${verse}` }));
+
+  expect(
+    extractPassageOrNeighbors({ ...ROMANS_8, verseNumbers: [37] }, verses).verseNumbers,
+  ).toEqual([36, 38]);
 });

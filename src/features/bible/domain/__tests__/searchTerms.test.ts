@@ -1,11 +1,15 @@
 import { parseSearchTerms, splitByMatches } from '../searchTerms';
 
 it.each([
-  ['the Lord is my shep', 'Jehovah is my shepherd; the end.', ['Jehovah', 'is', 'my', 'shepherd']],
+  [
+    'the Lord is my shep',
+    'Jehovah is my shepherd; the end.',
+    ['Jehovah', ' ', 'is', ' ', 'my', ' ', 'shepherd'],
+  ],
   ['Bethlehem', '(the same is Beth-lehem).', ['Beth-lehem']],
   ["Jehovah's", 'Jehovah said, It is Jehovah’s passover.', ['Jehovah’s']],
   ['offering', 'for a burnt-offering', ['burnt-offering']],
-  ['love one', 'Beloved, love one another, as I loved', ['love', 'one']],
+  ['love one', 'Beloved, love one another, as I loved', ['love', ' ', 'one']],
 ])('highlights "%s" in "%s"', (query, text, expectedWords) => {
   const matches = splitByMatches(text, parseSearchTerms(query)).filter(({ isMatch }) => isMatch);
 

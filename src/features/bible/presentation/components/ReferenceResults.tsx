@@ -4,14 +4,14 @@ import { Banner } from '@/components/Banner';
 
 import { PassageCard } from './PassageCard';
 import { explainMissingBook, explainMissingPassage } from '../../domain/missingText';
-import { encodePassage, extractPassage, type Passage } from '../../domain/passage';
+import { encodePassage, extractPassageOrNeighbors, type Passage } from '../../domain/passage';
 import type { TypedReference } from '../../domain/typedReference';
 import { useChapter } from '../hooks/useChapter';
 
 function PassageResult({ passage }: { passage: Passage }) {
   const chapterVerses = useChapter(passage).data?.verses ?? [];
   const [firstVerse] = chapterVerses;
-  const excerpt = extractPassage(passage, chapterVerses);
+  const excerpt = extractPassageOrNeighbors(passage, chapterVerses);
   const explanation = explainMissingPassage(passage, chapterVerses);
   return (
     <>
