@@ -65,7 +65,14 @@ export const VerseParagraph = memo(function VerseParagraph({
                 selectedVerseNumbers.includes(verse) && styles.selected,
               ]}
             >
-              <NestedText style={styles.verseNumber}>{formatVerseNumber(verse)}</NestedText>
+              <NestedText
+                style={[
+                  styles.verseNumber,
+                  selectedVerseNumbers.includes(verse) && styles.selectedNumber,
+                ]}
+              >
+                {formatVerseNumber(verse)}
+              </NestedText>
               {text}
             </NestedText>{' '}
           </Fragment>
@@ -78,6 +85,7 @@ export const VerseParagraph = memo(function VerseParagraph({
 const useStyles = createThemedStyles(({ colors }) => ({
   heading: { marginTop: spacing.xs, marginBottom: spacing.md },
   verseNumber: { color: colors.primary, fontFamily: fonts.bold },
+  selectedNumber: { color: colors.secondary },
   bookmarked: { backgroundColor: colors.warningMuted },
   selected: {
     backgroundColor: colors.secondaryMuted,

@@ -32,7 +32,7 @@ function BookmarkCard({ excerpt }: { excerpt: Excerpt }) {
       icon={Bookmark}
       label={`Remove ${reference} from bookmarks`}
       variant="plain"
-      color="warning"
+      color="primary"
       isFilled
       onPress={handleRemove}
     />

@@ -27,9 +27,7 @@ export function ChurchSummary({ church, origin }: ChurchSummaryProps) {
       <View style={styles.heading}>
         {!hasLargeText && <IconTile icon={ChurchIcon} tone="secondary" />}
         <View style={styles.titles}>
-          <Text variant="subheading" testID="church-name">
-            {church.name}
-          </Text>
+          <Text variant="subheading">{church.name}</Text>
           <Text variant="caption" color="textSecondary">
             {formatLocality(church)}
             {origin && ` · ${formatDistance(computeDistanceKm(origin, church))}`}

@@ -46,5 +46,5 @@ export const FeaturedChurchCard = memo(function FeaturedChurchCard({ church }: {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, marginBottom: spacing.xs },
-  section: { gap: spacing.xs },
+  section: { gap: spacing.sm, marginTop: spacing.xs },
 });

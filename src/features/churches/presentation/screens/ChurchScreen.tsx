@@ -95,7 +95,7 @@ function ChurchDetails({ church }: { church: Church }) {
           isStatic
         />
         {church.coordinateSource === 'estimate' && (
-          <Note icon={MapPin}>The pin is approximate. Directions looks the church up by name.</Note>
+          <Note icon={MapPin}>The pin is approximate. Use Directions to find the door.</Note>
         )}
       </ScreenScrollView>
     </Screen>
