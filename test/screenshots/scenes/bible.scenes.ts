@@ -68,6 +68,19 @@ export const scenes: Scene[] = [
     'I can do all things through Christ who strengthens me',
     'Closest verses',
   ),
+  {
+    name: 'search-second-page',
+    path: '/bible/search',
+    async act(page) {
+      await page.getByRole('searchbox').fill('Bethlehem');
+      await page.getByText('Genesis 35:19').hover();
+      for (let step = 0; step < 60 && !(await page.getByText('Micah 5:2').isVisible()); step++) {
+        await page.mouse.wheel(0, 400);
+        await page.waitForTimeout(100);
+      }
+    },
+    expectedText: 'Micah 5:2',
+  },
   createSearchScene('reference', 'Rom. 8:38-39', 'For I am persuaded'),
   createSearchScene('missing', 'Tobit 4; Acts 8:37', 'This translation omits'),
   createSearchScene('no-matches', 'zeppelin', 'No matches'),
