@@ -30,7 +30,7 @@ function getParser(): PassageParser {
   return parser;
 }
 
-/** A reference starts the query. "is" and "so" are books too, so one without a number must end it. */
+/** A reference starts the query. "is" and "so" are books too, so one without a number must be all of it. */
 function findOsisRanges(query: string): string[] {
   const text = query.replace(/^\W+|\W+$/g, '');
   const candidates: { osis: string; indices: number[] }[] = getParser()

@@ -98,7 +98,7 @@ export function SelectionPanel({
         {actions.map(({ label, icon, onPress }) => (
           <Touchable key={label} label={label} onPress={onPress} style={styles.action}>
             <Icon icon={icon} />
-            <Text {...lineProps} variant="tag">
+            <Text {...lineProps} variant="tag" adjustsFontSizeToFit>
               {label}
             </Text>
           </Touchable>
@@ -119,7 +119,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderWidth: 1,
     boxShadow: shadows.floating,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
   reference: { flex: 1, marginLeft: spacing.sm },
   action: {
     flex: 1,
