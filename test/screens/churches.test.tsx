@@ -109,7 +109,9 @@ describe('directory', () => {
     await press('Show nearest first');
 
     // FlashList positions its rows absolutely, so their order in the tree is not the visible one.
-    await waitFor(() => expect(screen.UNSAFE_getByType(ScreenList).props.data[0]?.name).toBe(ST_MONICA));
+    await waitFor(() =>
+      expect(screen.UNSAFE_getByType(ScreenList).props.data[0]?.name).toBe(ST_MONICA),
+    );
     expect(await listDocuments('locationShares')).toEqual([]);
   });
 });
