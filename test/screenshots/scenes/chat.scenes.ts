@@ -69,7 +69,7 @@ export const scenes: Scene[] = [
       await pressButton(page, 'Join discussion');
       await getComposer(page).waitFor();
     },
-    expectedText: 'No messages yet',
+    expectedText: 'Be the first to say hello',
   },
   {
     name: 'room-too-long',

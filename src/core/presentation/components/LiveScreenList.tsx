@@ -2,6 +2,7 @@ import type { ListRenderItem } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
 import { EmptyState, type EmptyStateProps } from '@/components/EmptyState';
+import { LoadingMore } from '@/components/LoadingMore';
 import { ScreenList } from '@/components/screen/ScreenList';
 
 import { OfflineBanner } from './OfflineBanner';
@@ -10,6 +11,8 @@ import type { LiveList } from '../hooks/useLiveList';
 
 interface LiveScreenListProps<Row> {
   list: LiveList<Row>;
+  /** Shown in every state, such as filter chips. */
+  persistentHeader?: ReactNode;
   /** Shown only above rows. */
   header?: ReactNode;
   emptyState: EmptyStateProps;
@@ -18,7 +21,8 @@ interface LiveScreenListProps<Row> {
 
 /** A paged `ScreenList` of a live list, with its loading, empty, error and offline states. */
 export function LiveScreenList<Row extends { id: string }>({
-  list: { data: rows, error, isOffline, retry, loadMore },
+  list: { data: rows, error, isOffline, isLoadingMore, retry, loadMore },
+  persistentHeader,
   header,
   emptyState,
   renderItem,
@@ -29,10 +33,11 @@ export function LiveScreenList<Row extends { id: string }>({
       keyExtractor={(row) => row.id}
       renderItem={renderItem}
       header={
-        rows && (
+        (rows || persistentHeader) && (
           <>
-            {isOffline && <OfflineBanner message="This list may be out of date." />}
-            {rows.length > 0 && header}
+            {rows && isOffline && <OfflineBanner message="This list may be out of date." />}
+            {persistentHeader}
+            {rows && rows.length > 0 && header}
           </>
         )
       }
@@ -43,6 +48,7 @@ export function LiveScreenList<Row extends { id: string }>({
           <QueryFallback error={error} isOffline={isOffline} onRetry={retry} />
         )
       }
+      ListFooterComponent={isLoadingMore && !isOffline ? <LoadingMore /> : null}
       onEndReached={loadMore}
       onRefresh={retry}
     />

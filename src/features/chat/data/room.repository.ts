@@ -12,8 +12,8 @@ import { createDocumentSource, createQuerySource } from '@/core/data/liveSource'
 import { callFunction } from '@/core/data/request';
 import type { Backend } from '@/services/backend';
 
-/** At most the 30 values that an `in` filter takes. */
-const RECENT_DIRECT_CHAT_COUNT = 20;
+/** At most 30, so that the ids of one page fit in an `in` filter. */
+export const ROOM_PAGE_SIZE = 20;
 
 const roomKeys = {
   room: (roomId: string) => ['rooms', 'byId', roomId],
@@ -59,11 +59,11 @@ export function createDirectChatsSource(backend: Backend, userId: string, rowLim
   );
 }
 
-/** The start of `createDirectChatsSource`, with a limit that does not grow. */
+/** The first page of `createDirectChatsSource`, with a limit that does not grow. */
 export function createRecentDirectChatsSource(backend: Backend, userId: string) {
   return createQuerySource(
     roomKeys.recentDirectChats(userId),
-    queryDirectChats(backend, userId, RECENT_DIRECT_CHAT_COUNT),
+    queryDirectChats(backend, userId, ROOM_PAGE_SIZE),
     directChatSchema,
   );
 }

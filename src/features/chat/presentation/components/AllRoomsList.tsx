@@ -5,14 +5,14 @@ import { useCallback, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { SectionTitle } from '@/components/SectionTitle';
+import { LiveScreenList } from '@/core/presentation/components/LiveScreenList';
 import { useLiveList } from '@/core/presentation/hooks/useLiveList';
 import { useIsMemberVisible } from '@/features/members/presentation/hooks/useIsMemberVisible';
 import { useServices } from '@/services/ServicesContext';
 
 import { DirectChatCard } from './DirectChatCard';
 import { DiscussionCard } from './DiscussionCard';
-import { ROOM_PAGE_SIZE, RoomList } from './RoomList';
-import { createDiscussionsSource } from '../../data/room.repository';
+import { createDiscussionsSource, ROOM_PAGE_SIZE } from '../../data/room.repository';
 import { useRecentDirectChats } from '../hooks/useDirectChats';
 
 const DIRECT_CHAT_PREVIEW_COUNT = 3;
@@ -58,11 +58,15 @@ export function AllRoomsList({ filterChips, onShowDirectChats }: AllRoomsListPro
   );
 
   return (
-    <RoomList
+    <LiveScreenList
       list={discussions}
-      renderRow={renderDiscussion}
-      filterChips={filterChips}
-      header={directChatPreview}
+      renderItem={renderDiscussion}
+      persistentHeader={
+        <>
+          {filterChips}
+          {directChatPreview}
+        </>
+      }
       emptyState={{
         icon: MessagesSquare,
         title: 'No discussions yet',

@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 
+import { LiveScreenList } from '@/core/presentation/components/LiveScreenList';
 import { useLiveList } from '@/core/presentation/hooks/useLiveList';
 import { useMember } from '@/features/auth/presentation/hooks/useAccount';
 import { useServices } from '@/services/ServicesContext';
 
 import { DirectChatCard } from './DirectChatCard';
-import { ROOM_PAGE_SIZE, RoomList } from './RoomList';
-import { createDirectChatsSource } from '../../data/room.repository';
+import { createDirectChatsSource, ROOM_PAGE_SIZE } from '../../data/room.repository';
 import { useIsDirectChatVisible } from '../hooks/useDirectChats';
 
 const renderChat = ({ item }: { item: DirectChat }) => <DirectChatCard chat={item} />;
@@ -23,10 +23,10 @@ export function DirectChatList({ filterChips }: { filterChips: ReactNode }) {
     isVisible: useIsDirectChatVisible(),
   });
   return (
-    <RoomList
+    <LiveScreenList
       list={chats}
-      renderRow={renderChat}
-      filterChips={filterChips}
+      renderItem={renderChat}
+      persistentHeader={filterChips}
       emptyState={{
         icon: MessageCircle,
         title: 'No direct chats yet',

@@ -2,13 +2,14 @@ import type { RoomMembership } from '@emmaus/contracts/chat';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 
+import { LiveScreenList } from '@/core/presentation/components/LiveScreenList';
 import { useLiveList } from '@/core/presentation/hooks/useLiveList';
 import { useMember } from '@/features/auth/presentation/hooks/useAccount';
 import { useServices } from '@/services/ServicesContext';
 
 import { DiscussionCardById } from './DiscussionCard';
-import { ROOM_PAGE_SIZE, RoomList } from './RoomList';
 import { createJoinedDiscussionsSource } from '../../data/membership.repository';
+import { ROOM_PAGE_SIZE } from '../../data/room.repository';
 
 const renderMembership = ({ item }: { item: RoomMembership }) => (
   <DiscussionCardById roomId={item.roomId} />
@@ -27,10 +28,10 @@ export function JoinedDiscussionList({ filterChips, onShowAll }: JoinedDiscussio
     pageSize: ROOM_PAGE_SIZE,
   });
   return (
-    <RoomList
+    <LiveScreenList
       list={memberships}
-      renderRow={renderMembership}
-      filterChips={filterChips}
+      renderItem={renderMembership}
+      persistentHeader={filterChips}
       emptyState={{
         icon: UsersRound,
         title: 'Nothing joined yet',

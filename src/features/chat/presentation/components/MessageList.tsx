@@ -4,10 +4,10 @@ import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } fr
 import { FlatList, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
+import { LoadingMore } from '@/components/LoadingMore';
 import { useScreenLayout } from '@/components/screen/screenLayout';
 import { createThemedStyles, radii, spacing, useTheme } from '@/theme';
 
-import { LoadingMore } from './LoadingMore';
 import { MessageRow, type MessageControls } from './MessageRow';
 import type { TimelineRow } from '../../domain/timeline';
 
