@@ -18,6 +18,12 @@ import { createMemberClient, type MemberClient } from '../support/client';
 
 const SEND_TIMEOUT_MS = 2 * MINUTE_MS;
 
+/**
+ * The emulator runs every listener's query again on each write, so only some members listen during
+ * the run. All of them read the whole history afterwards.
+ */
+const LISTENER_COUNT = 5;
+
 interface Outage {
   lostPart: 'request' | 'response';
   isRetried: boolean;
@@ -99,9 +105,11 @@ export async function runChatStress(memberCount: number, messagesPerMember: numb
   const acknowledgedIds: string[] = [];
   const outagesById = new Map<string, Outage>();
   const fetchSpy = injectOutages(outagesById);
-  const unsubscribers = members.map((member) =>
-    subscribeToTexts(member, MESSAGE_PAGE_SIZE, (texts) => observedOrders.push(texts)),
-  );
+  const unsubscribers = members
+    .slice(0, LISTENER_COUNT)
+    .map((member) =>
+      subscribeToTexts(member, MESSAGE_PAGE_SIZE, (texts) => observedOrders.push(texts)),
+    );
 
   async function sendMessages(member: MemberClient, memberIndex: number) {
     for (let index = 0; index < messagesPerMember; index += 1) {
