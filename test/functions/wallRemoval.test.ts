@@ -88,6 +88,22 @@ describe('eraseWallData', () => {
     expect(await listDocuments('postReactions')).toHaveLength(1);
   });
 
+  it('erases replies to 60 different posts', async () => {
+    const replies = [{ authorId: 'ana', text: 'Amen' }];
+    await Promise.all(
+      Array.from({ length: 60 }, (_, index) =>
+        seedPost(admin, { id: `post-${index}`, authorId: 'joy', text: 'Peace', replies }),
+      ),
+    );
+
+    await eraseWallData('ana');
+
+    const repliedPosts = (await listDocuments('posts')).filter(
+      ({ replyCount }) => replyCount !== 0,
+    );
+    expect(repliedPosts).toMatchObject([{ id: 'joy-post' }]);
+  });
+
   it('erases more replies to one post than one batch holds', async () => {
     const replies = Array(250).fill({ authorId: 'ana', text: 'Amen' });
     await seedPost(admin, { id: 'long-thread', authorId: 'joy', text: 'Peace', replies });

@@ -1,4 +1,8 @@
-import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentReference,
+  type DocumentSnapshot,
+} from 'firebase-admin/firestore';
 
 import { allReplies, getRepliesRef, postReactions, posts } from './posts';
 import { firestore } from '../core/admin';
@@ -36,41 +40,50 @@ export async function deletePosts(postSnapshots: DocumentSnapshot[]): Promise<vo
   }
 }
 
-/** Deletes replies to one post, and corrects the post's count and last reply. */
-export function deleteReplies(postId: string, replyIds: string[]): Promise<void> {
-  const repliesRef = getRepliesRef(postId);
-  return firestore.runTransaction(async (transaction) => {
-    const [post, ...replies] = await transaction.getAll(
-      posts.doc(postId),
-      ...replyIds.map((replyId) => repliesRef.doc(replyId)),
-    );
-    const newestReplies = await transaction.get(
-      repliesRef.orderBy('createdAt', 'desc').limit(replyIds.length + 1),
-    );
-    const lastReply = newestReplies.docs.find(({ id }) => !replyIds.includes(id));
-    const existingReplies = replies.filter((reply) => reply.exists);
+/** `replyIds` are about to be deleted. */
+async function findLastRemainingReply(postId: string, replyIds: string[]) {
+  const { docs } = await getRepliesRef(postId)
+    .orderBy('createdAt', 'desc')
+    .limit(replyIds.length + 1)
+    .get();
+  return docs.find(({ id }) => !replyIds.includes(id));
+}
 
-    for (const reply of existingReplies) transaction.delete(reply.ref);
-    if (!post?.exists) return;
-    transaction.update(post.ref, {
-      replyCount: FieldValue.increment(-existingReplies.length),
-      lastReplyAt: lastReply?.get('createdAt') ?? null,
-      lastReplierId: lastReply?.get('authorId') ?? null,
-    });
+/** Corrects each post's count and last reply. Parallel transactions would time out on their locks. */
+export function deleteReplies(replyRefs: DocumentReference[]): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
+    const replies = (await transaction.getAll(...replyRefs)).filter((reply) => reply.exists);
+    if (replies.length === 0) return;
+    const postIds = new Set<string>(replies.map((reply) => reply.get('postId')));
+    const parents = await transaction.getAll(...[...postIds].map((postId) => posts.doc(postId)));
+
+    // Every change to a post's replies writes the post, so these queries need no lock of their own.
+    const corrections = await Promise.all(
+      parents
+        .filter((post) => post.exists)
+        .map(async ({ id: postId }) => {
+          const replyIds = replies
+            .filter((reply) => reply.get('postId') === postId)
+            .map(({ id }) => id);
+          return { postId, replyIds, lastReply: await findLastRemainingReply(postId, replyIds) };
+        }),
+    );
+
+    for (const reply of replies) transaction.delete(reply.ref);
+    for (const { postId, replyIds, lastReply } of corrections) {
+      transaction.update(posts.doc(postId), {
+        replyCount: FieldValue.increment(-replyIds.length),
+        lastReplyAt: lastReply?.get('createdAt') ?? null,
+        lastReplierId: lastReply?.get('authorId') ?? null,
+      });
+    }
   });
 }
 
 export function deleteRepliesByAuthor(userId: string): Promise<void> {
-  return drainQuery(allReplies.where('authorId', '==', userId), (replies) => {
-    const replyIdsByPostId = new Map<string, string[]>();
-    for (const reply of replies) {
-      const postId: string = reply.get('postId');
-      replyIdsByPostId.set(postId, [...(replyIdsByPostId.get(postId) ?? []), reply.id]);
-    }
-    return Promise.all(
-      [...replyIdsByPostId].map(([postId, replyIds]) => deleteReplies(postId, replyIds)),
-    );
-  });
+  return drainQuery(allReplies.where('authorId', '==', userId), (replies) =>
+    deleteReplies(replies.map(({ ref }) => ref)),
+  );
 }
 
 export function deleteReactionsByMember(userId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 
 import { deleteReplies, deleteRepliesByAuthor } from './deletion';
-import { posts } from './posts';
+import { getRepliesRef, posts } from './posts';
 import { firestore } from '../core/admin';
 import { drainQuery } from '../core/memberData';
 import { cancelTalkOfPost, cancelTalksByHost } from '../liveTalks/cancellation';
@@ -21,7 +21,7 @@ export async function removePost(postId: string): Promise<void> {
 }
 
 export function removeReply(postId: string, replyId: string): Promise<void> {
-  return deleteReplies(postId, [replyId]);
+  return deleteReplies([getRepliesRef(postId).doc(replyId)]);
 }
 
 export async function removeWallContentByAuthor(userId: string): Promise<void> {

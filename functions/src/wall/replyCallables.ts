@@ -44,6 +44,6 @@ export const deleteReply = defineCallable({
   authorize: requireMember,
   async handle({ postId, replyId }, author) {
     const reply = await getRepliesRef(postId).doc(replyId).get();
-    if (existsWithAuthor(reply, author.id)) await deleteReplies(postId, [replyId]);
+    if (existsWithAuthor(reply, author.id)) await deleteReplies([reply.ref]);
   },
 });
