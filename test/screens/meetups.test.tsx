@@ -21,7 +21,7 @@ describe('the list of groups', () => {
     device.network.setOnline(false);
     await renderApp('/meet', { device });
 
-    await typeText('Search by name or city', 'rio de janeiro');
+    await typeText('Search groups', 'rio de janeiro');
 
     await screen.findByText('1 group');
     expect(await screen.findByText('Diversidade Católica')).toBeVisible();

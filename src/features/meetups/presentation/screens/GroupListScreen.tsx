@@ -69,7 +69,7 @@ export function GroupListScreen() {
         onRefresh={refreshGroups}
         header={
           <>
-            <SearchField label="Search by name or city" value={query} onChangeText={setQuery} />
+            <SearchField label="Search groups" value={query} onChangeText={setQuery} />
             <ChipRow>
               <SelectChip
                 label="Country"

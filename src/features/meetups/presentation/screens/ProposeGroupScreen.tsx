@@ -134,7 +134,7 @@ function ProposalForm() {
         control={control}
         name="schedule"
         label="Schedule (optional)"
-        placeholder="First Sunday of the month, 5 pm"
+        placeholder="Sundays, 5 pm"
         limit={GROUP_SCHEDULE_MAX_LENGTH}
       />
       <NextMeetingField

@@ -8,7 +8,7 @@ import { SharingSwitch } from './SharingSwitch';
 import { useStartSharing } from '../hooks/useStartSharing';
 import { NO_POSITION_MESSAGES } from '../locationMessages';
 
-/** The switch in an adult member's settings. It explains sharing before it turns it on. */
+/** The switch for an adult member. It explains sharing before it turns it on. */
 export function LocationSharingRow() {
   const [isExplaining, setIsExplaining] = useState(false);
   const start = useStartSharing();

@@ -75,9 +75,7 @@ export function NearbyMemberList({ onShareAgain, ...searchProps }: NearbyMemberL
             value={radiusKm}
             onChange={onChangeRadius}
           />
-          {members && !isOnline && (
-            <OfflineBanner message="This is who was near when you last looked." />
-          )}
+          {members && !isOnline && <OfflineBanner message="This list may be out of date." />}
           {members && members.length > 0 && (
             <>
               <NearbyMap

@@ -6,8 +6,8 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme';
 
+import { LocationSharingRow } from './LocationSharingRow';
 import { SharingExplanation } from './SharingExplanation';
-import { SharingSwitch } from './SharingSwitch';
 import { useLocationAccess } from '../hooks/useLocationAccess';
 import { useStartSharing } from '../hooks/useStartSharing';
 
@@ -17,7 +17,7 @@ export function SharingInvitation() {
   return (
     <>
       <Card isFlush>
-        <SharingSwitch onTurnOn={start.mutate} />
+        <LocationSharingRow />
       </Card>
       <View style={styles.introduction}>
         <Text role="heading" variant="heading">

@@ -6,7 +6,7 @@ import { Screen } from '@/components/screen/Screen';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { useStoredValue } from '@/core/presentation/hooks/useStoredValue';
 import { MemberGate } from '@/features/auth/presentation/components/MemberGate';
-import { useMember } from '@/features/auth/presentation/hooks/useAccount';
+import { useOptionalMember } from '@/features/auth/presentation/hooks/useAccount';
 
 import { storedSearchRadius } from '../../data/nearby.repository';
 import { CompanyLinks } from '../components/CompanyLinks';
@@ -24,22 +24,17 @@ const INVITATION = {
 };
 
 export function FriendsNearScreen() {
+  const isAdult = useOptionalMember()?.ageGroup === 'adult';
   return (
     <MemberGate title={TITLE} isTab invitation={INVITATION}>
-      <Screen title={TITLE} isTab>
-        <FriendsNear />
-      </Screen>
+      {isAdult ? <AdultScreen /> : <TeenScreen />}
     </MemberGate>
   );
 }
 
-function FriendsNear() {
-  const { ageGroup } = useMember();
-  const { status, refresh, restoreShare } = useShareRefresh();
-  const radius = useStoredValue(storedSearchRadius);
-
-  if (ageGroup !== 'adult') {
-    return (
+function TeenScreen() {
+  return (
+    <Screen title={TITLE} isTab>
       <ScreenScrollView>
         <Banner
           icon={ShieldCheck}
@@ -49,23 +44,29 @@ function FriendsNear() {
         />
         <CompanyLinks />
       </ScreenScrollView>
-    );
-  }
-  if (status.kind !== 'shared') {
-    return (
-      <ScreenScrollView onRefresh={refresh}>
-        <SharingNotice status={status} onRetry={refresh} />
-      </ScreenScrollView>
-    );
-  }
+    </Screen>
+  );
+}
+
+function AdultScreen() {
+  const { status, refresh, restoreShare } = useShareRefresh();
+  const radius = useStoredValue(storedSearchRadius);
   return (
-    radius.isLoaded && (
-      <NearbyMemberList
-        origin={status.position}
-        radiusKm={radius.value}
-        onChangeRadius={(radiusKm) => void radius.updateValue(() => radiusKm)}
-        onShareAgain={restoreShare}
-      />
-    )
+    // The key starts each state at the top, with the header expanded.
+    <Screen key={status.kind} title={TITLE} isTab>
+      {status.kind !== 'shared' && (
+        <ScreenScrollView onRefresh={refresh}>
+          <SharingNotice status={status} onRetry={refresh} />
+        </ScreenScrollView>
+      )}
+      {status.kind === 'shared' && radius.isLoaded && (
+        <NearbyMemberList
+          origin={status.position}
+          radiusKm={radius.value}
+          onChangeRadius={(radiusKm) => void radius.updateValue(() => radiusKm)}
+          onShareAgain={restoreShare}
+        />
+      )}
+    </Screen>
   );
 }
