@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { seedDirectChat, type MessageSeed } from '../../dev/demo/seedRoom';
@@ -73,7 +73,7 @@ describe('the Talk list', () => {
     await seedChatWithJoy([JOYS_GREETING]);
     await renderApp('/talk', { member: ana });
 
-    await screen.findByLabelText(/^Unread, Joy/);
+    await screen.findByLabelText('Unread');
 
     expect(screen.getAllByText(/^(New message|Wrote to you) ·/)).toHaveLength(1);
   });
@@ -87,7 +87,7 @@ describe('unread marks', () => {
 
     await sendText(joy, roomId, 'Welcome');
 
-    expect(await screen.findByLabelText(/^Unread, Sunday homily/)).toBeVisible();
+    expect(await screen.findByLabelText('Unread')).toBeVisible();
   });
 
   it('marks the Talk tab for a direct message until its chat is opened', async () => {
@@ -96,7 +96,7 @@ describe('unread marks', () => {
     await sendText(joy, roomId, 'Hello');
     await screen.findByLabelText('Talk, unread messages');
 
-    await press(/^Unread, Joy/);
+    await press('Joy');
     await screen.findByLabelText('Joy: Hello');
     await press('Back');
 
@@ -107,8 +107,8 @@ describe('unread marks', () => {
     await seedHomily([ana, joy], { messages: [JOYS_GREETING], unreadMemberIds: [ana.id] });
     await seedChatWithJoy([JOYS_GREETING]);
     await renderApp('/talk', { member: ana });
-    await screen.findByLabelText(/^Unread, Sunday homily/);
-    await screen.findByLabelText(/^Unread, Joy/);
+    await screen.findByText('Joy');
+    await waitFor(() => expect(screen.queryAllByLabelText('Unread').length).toBe(2));
 
     await hideJoy();
 

@@ -32,7 +32,9 @@ export const scenes: Scene[] = [
     name: 'list-offline',
     ...TALK_LIST,
     async act(page) {
-      await page.getByText('Mateo').waitFor();
+      for (const text of ['Mateo', 'Maximiliana', 'New message ·']) {
+        await page.getByText(text).waitFor();
+      }
       await page.context().setOffline(true);
     },
     expectedText: 'You are offline',

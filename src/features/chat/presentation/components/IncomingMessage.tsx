@@ -34,7 +34,7 @@ export function IncomingMessage({ row, accessory, onOpenMenu }: IncomingMessageP
               {senderName}
             </Text>
           </ProfileLink>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" style={styles.time}>
             {`· ${formatClockTime(row.sentAt)}`}
           </Text>
         </View>
@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
   },
   nameLink: { flexShrink: 1, paddingVertical: spacing.xs },
   name: { fontFamily: fonts.bold },
+  time: { flexShrink: 0 },
   line: { flexDirection: 'row', alignItems: 'flex-end' },
   avatar: { width: AVATAR_SIZE, marginEnd: spacing.sm },
 });

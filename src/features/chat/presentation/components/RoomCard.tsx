@@ -24,7 +24,7 @@ export function RoomCard({ roomId, leading, title, caption, topic, isUnread }: R
   const lineLimit = hasLargeText ? 4 : 2;
   return (
     <TouchableCard
-      label={[isUnread && 'Unread', title, caption, topic].filter(Boolean).join(', ')}
+      label={null}
       onPress={() => router.navigate(`/rooms/${roomId}`)}
       style={styles.card}
     >
@@ -38,7 +38,7 @@ export function RoomCard({ roomId, leading, title, caption, topic, isUnread }: R
             {caption}
           </Text>
         </View>
-        {isUnread && <View style={styles.unreadDot} />}
+        {isUnread && <View role="img" aria-label="Unread" style={styles.unreadDot} />}
       </View>
       {!!topic && (
         <Text variant="bodySmall" color="textSecondary" numberOfLines={lineLimit}>
