@@ -23,8 +23,7 @@ export const denominationSchema = z.enum(
   'Choose one, or “Prefer not to say”.',
 );
 
-export type ChurchDenomination = z.infer<typeof churchDenominationSchema>;
-export type Denomination = z.infer<typeof denominationSchema>;
+type Denomination = z.infer<typeof denominationSchema>;
 
 export const DENOMINATION_LABELS: Record<Denomination, string> = {
   catholic: 'Catholic',

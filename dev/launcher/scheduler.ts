@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@emmaus/contracts/time';
 import type { ScheduleFunction } from 'firebase-functions/scheduler';
 
 /** The Functions emulator has no timer. Call `connectAdmin` first: the functions run in this process. */
-export async function runScheduledFunctions(): Promise<void> {
+async function runScheduledFunctions(): Promise<void> {
   const scheduledFunctions: Record<
     string,
     ScheduleFunction

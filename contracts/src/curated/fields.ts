@@ -32,7 +32,7 @@ export const secureUrlSchema = createUrlSchema(
 );
 
 /** Accepts a number, or text with a decimal point or a decimal comma. */
-export function createNumberSchema(min: number, max: number) {
+function createNumberSchema(min: number, max: number) {
   const error = `Enter a number from ${min} to ${max}.`;
   const typedNumber = z
     .string()

@@ -1,14 +1,13 @@
 import ChurchIcon from 'lucide-react-native/icons/church';
 
-import { EmptyState } from '@/components/EmptyState';
+import { NoEntries } from '@/core/presentation/components/NoEntries';
 
 export function NoChurches({ onRefresh }: { onRefresh: () => void }) {
   return (
-    <EmptyState
+    <NoEntries
       icon={ChurchIcon}
-      title="No entries yet."
       message="Our editors are looking for welcoming churches."
-      action={{ label: 'Check again', variant: 'secondary', onPress: onRefresh }}
+      onRefresh={onRefresh}
     />
   );
 }

@@ -4,6 +4,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 
 import { EmptyState } from '@/components/EmptyState';
 import { SkeletonCards } from '@/components/Skeleton';
+import { NoEntries } from '@/core/presentation/components/NoEntries';
 import { NoMatches } from '@/core/presentation/components/NoMatches';
 
 import { useCuratedRefresh } from '../hooks/useCuratedSync';
@@ -29,12 +30,7 @@ export function ContentListFallback({
   if (!items) return <SkeletonCards lineCount={2} />;
   if (items.length === 0) {
     return (
-      <EmptyState
-        icon={Sprout}
-        title="No entries yet."
-        message="Our editors are gathering them."
-        action={{ label: 'Check again', variant: 'secondary', onPress: refreshItems }}
-      />
+      <NoEntries icon={Sprout} message="Our editors are gathering them." onRefresh={refreshItems} />
     );
   }
   if (isFavoritesOnly && !items.some((item) => favoriteIds.has(item.id))) {

@@ -3,15 +3,12 @@ import { router } from 'expo-router';
 import UsersRound from 'lucide-react-native/icons/users-round';
 
 import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { navigateBack } from '@/components/screen/navigateBack';
 import { Screen } from '@/components/screen/Screen';
-import { ScreenList } from '@/components/screen/ScreenList';
 import { isolateText } from '@/core/domain/displayText';
 import { formatTimeAgo } from '@/core/domain/formatTime';
-import { OfflineBanner } from '@/core/presentation/components/OfflineBanner';
-import { QueryFallback } from '@/core/presentation/components/QueryFallback';
+import { LiveScreenList } from '@/core/presentation/components/LiveScreenList';
 import { useLiveList } from '@/core/presentation/hooks/useLiveList';
 import { useNow } from '@/core/presentation/hooks/useNow';
 import { getRegionName } from '@/features/map/domain/regionNames';
@@ -53,29 +50,15 @@ function ProposalList() {
   });
   return (
     <Screen title={TITLE}>
-      <ScreenList
-        data={proposals.data ?? []}
-        keyExtractor={(proposal) => proposal.id}
+      <LiveScreenList
+        list={proposals}
         renderItem={({ item }) => <ProposalRow proposal={item} />}
-        onRefresh={proposals.retry}
-        onEndReached={proposals.loadMore}
-        header={proposals.data && proposals.isOffline && <OfflineBanner />}
-        ListEmptyComponent={
-          proposals.data ? (
-            <EmptyState
-              icon={UsersRound}
-              title="Nothing is waiting"
-              message="When a member proposes a group, it waits here until you decide."
-              action={{ label: 'Back to the console', variant: 'secondary', onPress: navigateBack }}
-            />
-          ) : (
-            <QueryFallback
-              error={proposals.error}
-              isOffline={proposals.isOffline}
-              onRetry={proposals.retry}
-            />
-          )
-        }
+        emptyState={{
+          icon: UsersRound,
+          title: 'Nothing is waiting',
+          message: 'When a member proposes a group, it waits here until you decide.',
+          action: { label: 'Back to the console', variant: 'secondary', onPress: navigateBack },
+        }}
       />
     </Screen>
   );

@@ -3,7 +3,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '@/components/EmptyState';
 import { Note } from '@/components/Note';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenList } from '@/components/screen/ScreenList';
@@ -11,6 +10,7 @@ import { SectionTitle } from '@/components/SectionTitle';
 import { SkeletonCards } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useHasLargeText } from '@/components/useHasLargeText';
+import { NoEntries } from '@/core/presentation/components/NoEntries';
 import { HeroCard } from '@/features/content/presentation/components/HeroCard';
 import { useCuratedRows } from '@/features/content/presentation/hooks/useCuratedRows';
 import { useCuratedRefresh } from '@/features/content/presentation/hooks/useCuratedSync';
@@ -61,11 +61,10 @@ export function HelpScreen() {
         }
         ListEmptyComponent={
           helplines ? (
-            <EmptyState
+            <NoEntries
               icon={LifeBuoy}
-              title="No entries yet."
               message="Please reach out to someone you trust, or to a doctor."
-              action={{ label: 'Check again', variant: 'secondary', onPress: refreshHelplines }}
+              onRefresh={refreshHelplines}
             />
           ) : (
             <SkeletonCards lineCount={1} />

@@ -3,11 +3,11 @@ import List from 'lucide-react-native/icons/list';
 import Sprout from 'lucide-react-native/icons/sprout';
 
 import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Skeleton, SkeletonCards } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import { NoEntries } from '@/core/presentation/components/NoEntries';
 import { useCuratedRows } from '@/features/content/presentation/hooks/useCuratedRows';
 import { radii } from '@/theme';
 
@@ -31,11 +31,10 @@ export function ProgressView() {
 
   if (initiatives?.length === 0) {
     return (
-      <EmptyState
+      <NoEntries
         icon={Sprout}
-        title="No entries yet."
         message="Our editors are preparing the maps."
-        action={{ label: 'Check again', variant: 'secondary', onPress: refreshInitiatives }}
+        onRefresh={refreshInitiatives}
       />
     );
   }
