@@ -56,6 +56,7 @@ const nodeProject = {
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts'],
   setupFiles: ['<rootDir>/test/support/setup/environmentVariables.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup/nodeSetup.ts'],
   transform: { '\\.m?[jt]sx?$': 'babel-jest', ...databaseTransform },
   transformIgnorePatterns: createTransformIgnorePatterns(TRANSFORMED_PACKAGES),
 };

@@ -1,3 +1,4 @@
+import { nodeFetch } from './connection';
 import { testPorts } from './ports';
 import { PROJECT_ID, type Ports } from '../../dev/ports';
 
@@ -7,7 +8,7 @@ export async function requestEmulator(
   path: string,
   init?: RequestInit,
 ): Promise<Response> {
-  const response = await (globalThis.nodeHost?.fetch ?? fetch)(`http://127.0.0.1:${port}${path}`, {
+  const response = await nodeFetch(`http://127.0.0.1:${port}${path}`, {
     ...init,
     // An idle connection can be closed by the server just as it is reused.
     headers: { connection: 'close' },

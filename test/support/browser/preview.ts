@@ -15,6 +15,14 @@ const PREVIEW_DIRECTORY = path.join(DEV_DIRECTORY, `out/preview-${testPorts.app}
 /** Passkeys need a domain name, so the preview is opened as `localhost`. */
 export const PREVIEW_URL = `http://localhost:${testPorts.app}`;
 
+export const EXPORT_ENVIRONMENT: NodeJS.ProcessEnv = {
+  ...process.env,
+  NODE_ENV: 'production',
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
+
 /** Exports the dev entry for the browser. */
 export async function buildPreview(): Promise<void> {
   await promisify(execFile)(
@@ -22,13 +30,7 @@ export async function buildPreview(): Promise<void> {
     ['export', '--platform', 'web', '--no-minify', '--output-dir', PREVIEW_DIRECTORY],
     {
       cwd: DEV_DIRECTORY,
-      env: {
-        ...process.env,
-        NODE_ENV: 'production',
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_UNSTABLE_HEADLESS: '1',
-      },
+      env: EXPORT_ENVIRONMENT,
     },
   );
 }
