@@ -1,6 +1,6 @@
-import { readdirSync, readFileSync, statSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync, statSync } from 'node:fs';
 
+import { findHermesBundle } from './hermesBundle';
 import { CommandError, runCommand } from './runCommand';
 
 const DEVELOPMENT_SOURCE = /^\/?(dev|test|bench|scripts)\//;
@@ -8,11 +8,7 @@ const DEVELOPMENT_SOURCE = /^\/?(dev|test|bench|scripts)\//;
 /** Checks the output of `expo export --source-maps` in the directory named by the first argument. */
 runCommand(async () => {
   for (const platform of ['ios', 'android']) {
-    const bundleDirectory = path.join(process.argv[2] ?? 'dist', '_expo/static/js', platform);
-    const bundleName = readdirSync(bundleDirectory).find((fileName) => fileName.endsWith('.hbc'));
-    if (!bundleName) throw new CommandError(`${bundleDirectory} holds no Hermes bundle.`);
-
-    const bundlePath = path.join(bundleDirectory, bundleName);
+    const bundlePath = findHermesBundle(process.argv[2] ?? 'dist', platform);
     const { sources }: { sources: string[] } = JSON.parse(
       readFileSync(`${bundlePath}.map`, 'utf8'),
     );

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { FormTextField } from '@/components/FormFields';
+import { createFormResolver } from '@/core/presentation/createFormResolver';
 
 import { CONFIRMATION_WORD, deletionConfirmationSchema } from '../../domain/deletionConfirmation';
 
@@ -15,7 +15,7 @@ interface DeletionDialogProps {
 
 export function DeletionDialog({ onConfirm, ...dialogProps }: DeletionDialogProps) {
   const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(deletionConfirmationSchema),
+    resolver: createFormResolver(deletionConfirmationSchema),
     defaultValues: { word: '' },
   });
   return (

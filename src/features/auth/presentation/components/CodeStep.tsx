@@ -3,7 +3,6 @@ import {
   SIGN_IN_CODE_LIFETIME_MINUTES,
   verifySignInCodeContract,
 } from '@emmaus/contracts/signIn';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormFields';
 import { showToast } from '@/components/Toast';
 import { getErrorMessage } from '@/core/domain/errorMessages';
+import { createFormResolver } from '@/core/presentation/createFormResolver';
 import { useServices } from '@/services/ServicesContext';
 import { fonts, spacing, typography } from '@/theme';
 
@@ -26,7 +26,7 @@ interface CodeStepProps {
 export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
   const { backend } = useServices();
   const { control, handleSubmit, setError, reset } = useForm({
-    resolver: zodResolver(verifySignInCodeContract.request),
+    resolver: createFormResolver(verifySignInCodeContract.request),
     defaultValues: { email, code: '' },
   });
   const signIn = useMutation({

@@ -1,5 +1,4 @@
 import { requestSignInCodeContract } from '@emmaus/contracts/signIn';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import Mail from 'lucide-react-native/icons/mail';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -10,6 +9,7 @@ import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormFields';
 import { Note } from '@/components/Note';
 import { getErrorMessage } from '@/core/domain/errorMessages';
+import { createFormResolver } from '@/core/presentation/createFormResolver';
 import { PasskeySignInButton } from '@/features/passkeys/presentation/components/PasskeySignInButton';
 import { useServices } from '@/services/ServicesContext';
 import { spacing } from '@/theme';
@@ -25,7 +25,7 @@ interface EmailStepProps {
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
   const { backend } = useServices();
   const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(requestSignInCodeContract.request),
+    resolver: createFormResolver(requestSignInCodeContract.request),
     defaultValues: { email: initialEmail },
   });
   const codeRequest = useMutation({

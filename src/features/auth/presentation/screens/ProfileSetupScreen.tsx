@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
@@ -10,6 +9,7 @@ import { Button } from '@/components/Button';
 import { FormChipField } from '@/components/FormFields';
 import { FormScreen } from '@/components/screen/FormScreen';
 import { navigateBack } from '@/components/screen/navigateBack';
+import { createFormResolver } from '@/core/presentation/createFormResolver';
 import { useIsPasskeySupported } from '@/features/passkeys/presentation/hooks/useIsPasskeySupported';
 import { useServices } from '@/services/ServicesContext';
 
@@ -34,7 +34,7 @@ export function ProfileSetupScreen() {
   const isPasskeySupported = useIsPasskeySupported();
   const { scrollViewRef, scrollToError, recordDenominationLayout } = useScrollToSetupError();
   const form = useForm({
-    resolver: zodResolver(profileSetupFormSchema),
+    resolver: createFormResolver(profileSetupFormSchema),
     defaultValues: { displayName: '', bio: '', photoUrl: null, hasConsented: false },
   });
   const { control, handleSubmit } = form;

@@ -4,7 +4,6 @@ import {
   discussionFieldsSchema,
   type DiscussionFields,
 } from '@emmaus/contracts/chat';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
@@ -17,6 +16,7 @@ import { FormTextField } from '@/components/FormFields';
 import { Note } from '@/components/Note';
 import { FormScreen } from '@/components/screen/FormScreen';
 import { DiscardChangesDialog } from '@/core/presentation/components/DiscardChangesDialog';
+import { createFormResolver } from '@/core/presentation/createFormResolver';
 import { MemberGate } from '@/features/auth/presentation/components/MemberGate';
 import { useServices } from '@/services/ServicesContext';
 
@@ -36,7 +36,7 @@ function NewDiscussionForm() {
   // One id for every attempt, so that a retry after a lost response creates no second discussion.
   const [roomId] = useState(() => randomUUID());
   const { control, formState, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(discussionFieldsSchema),
+    resolver: createFormResolver(discussionFieldsSchema),
     defaultValues: { title: '', topic: '' },
   });
   const creation = useMutation({

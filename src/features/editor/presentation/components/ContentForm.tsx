@@ -1,14 +1,14 @@
 import { CURATED_SCHEMAS, type CuratedCollection } from '@emmaus/contracts/curated/collections';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { FormScreen } from '@/components/screen/FormScreen';
-import { navigateBack } from '@/components/screen/navigateBack';
 import type { ScreenHeaderProps } from '@/components/screen/ScreenHeader';
 import { showToast } from '@/components/Toast';
 import { DiscardChangesDialog } from '@/core/presentation/components/DiscardChangesDialog';
+import { createFormResolver } from '@/core/presentation/createFormResolver';
+import { useCloseWhenSaved } from '@/core/presentation/hooks/useCloseWhenSaved';
 
 import { ContentField } from './ContentField';
 import type { FieldDefinition, FormValues } from '../contentTypes/contentType.types';
@@ -45,13 +45,11 @@ export function ContentForm({
 }: ContentFormProps) {
   const schema: z.ZodObject = CURATED_SCHEMAS[collection];
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(schema),
+    resolver: createFormResolver(schema),
     defaultValues: { ...getEmptyTexts(fields, schema), ...initialValues },
   });
 
-  useEffect(() => {
-    if (isFinished) navigateBack();
-  }, [isFinished]);
+  useCloseWhenSaved(isFinished);
 
   const createSubmitHandler: SubmitHandlerFactory = (onValid) =>
     handleSubmit(

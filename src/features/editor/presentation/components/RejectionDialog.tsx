@@ -1,9 +1,9 @@
 import { REJECTION_REASON_MAX_LENGTH, rejectionSchema } from '@emmaus/contracts/curated/editing';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { FormTextField } from '@/components/FormFields';
+import { createFormResolver } from '@/core/presentation/createFormResolver';
 
 interface RejectionDialogProps {
   isOpen: boolean;
@@ -14,7 +14,7 @@ interface RejectionDialogProps {
 
 export function RejectionDialog({ onReject, ...dialogProps }: RejectionDialogProps) {
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(rejectionSchema),
+    resolver: createFormResolver(rejectionSchema),
     defaultValues: { reason: '' },
   });
   return (

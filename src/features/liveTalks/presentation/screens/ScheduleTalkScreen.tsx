@@ -4,13 +4,11 @@ import {
   TALK_TOPIC_MAX_LENGTH,
   type TalkDetails,
 } from '@emmaus/contracts/liveTalks';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Radio from 'lucide-react-native/icons/radio';
-import { useEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { shallow } from 'zustand/shallow';
 
@@ -19,9 +17,10 @@ import { DateTimeField } from '@/components/DateTimeField';
 import { FormChipField, FormTextField } from '@/components/FormFields';
 import { Note } from '@/components/Note';
 import { FormScreen } from '@/components/screen/FormScreen';
-import { navigateBack } from '@/components/screen/navigateBack';
 import { showToast } from '@/components/Toast';
 import { DiscardChangesDialog } from '@/core/presentation/components/DiscardChangesDialog';
+import { createFormResolver } from '@/core/presentation/createFormResolver';
+import { useCloseWhenSaved } from '@/core/presentation/hooks/useCloseWhenSaved';
 import { useNow } from '@/core/presentation/hooks/useNow';
 import { MemberGate } from '@/features/auth/presentation/components/MemberGate';
 import { useServices } from '@/services/ServicesContext';
@@ -56,7 +55,7 @@ function TalkForm({ roomId }: { roomId: string }) {
   const { backend, clock } = useServices();
   const now = useNow();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createTalkFormSchema(clock.getTime)),
+    resolver: createFormResolver(createTalkFormSchema(clock.getTime)),
     defaultValues: getDefaultTalkDetails(now),
   });
 
@@ -65,9 +64,7 @@ function TalkForm({ roomId }: { roomId: string }) {
       scheduleLiveTalk(backend, { ...details, liveTalkId, roomId }),
     onSuccess: () => showToast('Scheduled, and announced on the wall.'),
   });
-  useEffect(() => {
-    if (scheduling.isSuccess) navigateBack();
-  }, [scheduling.isSuccess]);
+  useCloseWhenSaved(scheduling.isSuccess);
 
   function submitDetails(details: TalkDetails) {
     // A retry keeps its id, because the failed request may have reached the server.

@@ -4,7 +4,6 @@ import {
   GROUP_SCHEDULE_MAX_LENGTH,
 } from '@emmaus/contracts/curated/meetupGroup';
 import type { ProposedGroup } from '@emmaus/contracts/meetups';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
@@ -19,6 +18,7 @@ import { FormSelectField, FormTextField } from '@/components/FormFields';
 import { FormScreen } from '@/components/screen/FormScreen';
 import { showToast } from '@/components/Toast';
 import { DiscardChangesDialog } from '@/core/presentation/components/DiscardChangesDialog';
+import { createFormResolver } from '@/core/presentation/createFormResolver';
 import { useNow } from '@/core/presentation/hooks/useNow';
 import { MemberGate } from '@/features/auth/presentation/components/MemberGate';
 import { COUNTRY_OPTIONS } from '@/features/map/domain/regionNames';
@@ -45,7 +45,7 @@ function ProposalForm() {
   const { backend } = useServices();
   const [proposalId] = useState(() => randomUUID());
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createProposalFormSchema(useNow())),
+    resolver: createFormResolver(createProposalFormSchema(useNow())),
     defaultValues: {
       name: '',
       description: '',

@@ -5,7 +5,6 @@ import {
   type ReportReason,
   type ReportTarget,
 } from '@emmaus/contracts/reports';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
@@ -21,6 +20,7 @@ import { FormTextField } from '@/components/FormFields';
 import { Note } from '@/components/Note';
 import { Sheet, type SheetProps } from '@/components/Sheet';
 import { showToast } from '@/components/Toast';
+import { createFormResolver } from '@/core/presentation/createFormResolver';
 import { useBlockMember } from '@/features/members/presentation/hooks/useBlockMember';
 import { useInlineName } from '@/features/members/presentation/hooks/useInlineName';
 import { useServices } from '@/services/ServicesContext';
@@ -45,7 +45,7 @@ export function ReportSheet({ target, authorId, isOpen, onClose }: ReportSheetPr
   const [reason, setReason] = useState<ReportReason | null>(null);
   const [shouldBlock, setShouldBlock] = useState(false);
   const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(detailsFormSchema),
+    resolver: createFormResolver(detailsFormSchema),
     defaultValues: { details: '' },
   });
 

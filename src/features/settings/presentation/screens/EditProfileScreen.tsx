@@ -1,15 +1,14 @@
 import { editableProfileSchema, type EditableProfile } from '@emmaus/contracts/profile';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
-import { useEffect } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/screen/FormScreen';
-import { navigateBack } from '@/components/screen/navigateBack';
 import { showToast } from '@/components/Toast';
 import { DiscardChangesDialog } from '@/core/presentation/components/DiscardChangesDialog';
+import { createFormResolver } from '@/core/presentation/createFormResolver';
+import { useCloseWhenSaved } from '@/core/presentation/hooks/useCloseWhenSaved';
 import { MemberGate } from '@/features/auth/presentation/components/MemberGate';
 import { ProfileFields } from '@/features/auth/presentation/components/ProfileFields';
 import { useMember } from '@/features/auth/presentation/hooks/useAccount';
@@ -29,7 +28,7 @@ function EditProfileForm() {
   const { backend } = useServices();
   const { id, displayName, bio, denomination, photoUrl } = useMember();
   const form = useForm({
-    resolver: zodResolver(editableProfileSchema),
+    resolver: createFormResolver(editableProfileSchema),
     defaultValues: { displayName, bio: bio ?? '', denomination, photoUrl },
   });
   const update = useMutation({
@@ -37,10 +36,7 @@ function EditProfileForm() {
     onSuccess: () => showToast('Your profile is saved.'),
   });
 
-  // An effect, so that `DiscardChangesDialog` has stopped guarding the screen.
-  useEffect(() => {
-    if (update.isSuccess) navigateBack();
-  }, [update.isSuccess]);
+  useCloseWhenSaved(update.isSuccess);
 
   return (
     <FormScreen

@@ -1,5 +1,4 @@
 import { postContentSchema, type PostContent } from '@emmaus/contracts/wall';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import Eye from 'lucide-react-native/icons/eye';
@@ -16,6 +15,7 @@ import { FormScreen } from '@/components/screen/FormScreen';
 import { navigateBack } from '@/components/screen/navigateBack';
 import { showToast } from '@/components/Toast';
 import { OfflineBanner } from '@/core/presentation/components/OfflineBanner';
+import { createFormResolver } from '@/core/presentation/createFormResolver';
 import { useIsOnline } from '@/core/presentation/hooks/useIsOnline';
 import { useStoredValue } from '@/core/presentation/hooks/useStoredValue';
 import { useServices } from '@/services/ServicesContext';
@@ -33,9 +33,8 @@ export function PostComposer({ initialContent }: { initialContent: PostContent }
   const isOnline = useIsOnline();
   const { value: storedDraft, updateValue: updateDraft } = useStoredValue(storedPostDraft);
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const { control, handleSubmit, subscribe, reset } = useForm({
-    // Raw values are submitted, because trimmed ones would not match the stored draft.
-    resolver: zodResolver(postContentSchema, undefined, { raw: true }),
+  const { control, handleSubmit, getValues, subscribe, reset } = useForm({
+    resolver: createFormResolver(postContentSchema),
     defaultValues: initialContent,
   });
 
@@ -80,9 +79,8 @@ export function PostComposer({ initialContent }: { initialContent: PostContent }
           <Button
             label="Post"
             isBusy={creation.isPending || creation.isSuccess}
-            onPress={handleSubmit((content) =>
-              creation.mutate(content, { onSuccess: navigateBack }),
-            )}
+            // The values as typed, because trimmed ones would not match the stored draft.
+            onPress={handleSubmit(() => creation.mutate(getValues(), { onSuccess: navigateBack }))}
           />
         </>
       }

@@ -4,18 +4,18 @@ import {
   type Post,
   type PostContent,
 } from '@emmaus/contracts/wall';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { Redirect } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/screen/FormScreen';
-import { navigateBack } from '@/components/screen/navigateBack';
 import { Screen } from '@/components/screen/Screen';
 import { showToast } from '@/components/Toast';
 import { DiscardChangesDialog } from '@/core/presentation/components/DiscardChangesDialog';
+import { createFormResolver } from '@/core/presentation/createFormResolver';
+import { useCloseWhenSaved } from '@/core/presentation/hooks/useCloseWhenSaved';
 import { MemberGate } from '@/features/auth/presentation/components/MemberGate';
 import { useMember } from '@/features/auth/presentation/hooks/useAccount';
 import { useServices } from '@/services/ServicesContext';
@@ -58,7 +58,7 @@ function PostLoader() {
 function PostEditor({ post: { id, addressee, text, isQuestion } }: { post: Post }) {
   const { backend } = useServices();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(postContentSchema),
+    resolver: createFormResolver(postContentSchema),
     // The first snapshot can be a cached one from before the last edit.
     values: { addressee, text, isQuestion },
     resetOptions: { keepDirtyValues: true },
@@ -67,9 +67,7 @@ function PostEditor({ post: { id, addressee, text, isQuestion } }: { post: Post 
     mutationFn: (content: PostContent) => updatePost(backend, id, content),
     onSuccess: () => showToast('Your post is updated.'),
   });
-  useEffect(() => {
-    if (update.isSuccess) navigateBack();
-  }, [update.isSuccess]);
+  useCloseWhenSaved(update.isSuccess);
 
   return (
     <FormScreen
