@@ -26,6 +26,7 @@ it.each(['{"unterminated', '[{"unexpected":"shape"}]'])(
 );
 
 it('starts as a visitor when the stored sign-in is corrupt', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const app = await renderApp('/talk', { member: await createMember() });
   const signInKey = (await AsyncStorage.getAllKeys()).find((key) =>
     key.startsWith('firebase:authUser'),

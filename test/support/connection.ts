@@ -26,6 +26,11 @@ export const fetchLoopback: typeof fetch = async (input, init) => {
   const headers = new Headers(init?.headers ?? (input instanceof Request ? input.headers : {}));
   // The Firestore emulator closes idle connections unannounced, which fails the next request on one.
   headers.set('connection', 'close');
-  const sendRequest = () => nodeFetch(input, { ...init, headers, signal: connection.signal });
+  function sendRequest() {
+    const signal = init?.signal
+      ? AbortSignal.any([init.signal, connection.signal])
+      : connection.signal;
+    return nodeFetch(input, { ...init, headers, signal });
+  }
   return interceptor ? interceptor(url, sendRequest) : sendRequest();
 };
