@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, radii, spacing, useTheme } from '@/theme';
 
@@ -6,8 +6,15 @@ import { Button, type ButtonProps } from './Button';
 import { Icon, type IconComponent } from './Icon';
 import { RoseWindow } from './RoseWindow';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 
-const MARK_SIZE = 176;
+const SHORT_WINDOW_HEIGHT = 700;
+
+// The compact sizes keep the action above the tab bar.
+const SIZES = {
+  regular: { mark: 176, icon: 28, iconPadding: 18, verticalPadding: spacing.xxxl },
+  compact: { mark: 104, icon: 20, iconPadding: 10, verticalPadding: spacing.sm },
+};
 
 export interface EmptyStateProps {
   icon: IconComponent;
@@ -19,14 +26,16 @@ export interface EmptyStateProps {
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const sizes = useHasLargeText() || isShortWindow ? SIZES.compact : SIZES.regular;
   return (
-    <View style={styles.container}>
-      <View style={styles.mark}>
+    <View style={[styles.container, { paddingVertical: sizes.verticalPadding }]}>
+      <View style={[styles.mark, { width: sizes.mark, height: sizes.mark }]}>
         <View style={StyleSheet.absoluteFill}>
-          <RoseWindow size={MARK_SIZE} tint={colors.secondary} opacity={0.14} />
+          <RoseWindow size={sizes.mark} tint={colors.secondary} opacity={0.14} />
         </View>
-        <View style={styles.iconDisc}>
-          <Icon icon={icon} color="secondary" size={28} />
+        <View style={[styles.iconDisc, { padding: sizes.iconPadding }]}>
+          <Icon icon={icon} color="secondary" size={sizes.icon} />
         </View>
       </View>
       <Text role="heading" variant="heading" align="center" style={styles.text}>
@@ -47,16 +56,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignSelf: 'center',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.xxxl,
   },
   mark: {
-    width: MARK_SIZE,
-    height: MARK_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: spacing.md,
   },
-  iconDisc: { padding: 18, backgroundColor: colors.surface, borderRadius: radii.pill },
+  iconDisc: { backgroundColor: colors.surface, borderRadius: radii.pill },
   text: { alignSelf: 'stretch' },
   action: { minWidth: 200, maxWidth: '100%', marginTop: spacing.lg },
 }));

@@ -5,7 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ToastHost } from '@/components/Toast';
 import { QueryProvider } from '@/core/presentation/QueryProvider';
 import { AppLockGate } from '@/features/appLock/presentation/AppLockGate';
-import { AudioProvider } from '@/features/audio/presentation/AudioProvider';
+import { PlaybackProvider } from '@/features/audio/presentation/PlaybackProvider';
 import { AccountProvider } from '@/features/auth/presentation/AccountProvider';
 import { CuratedContentSync } from '@/features/content/presentation/CuratedContentSync';
 import { ReminderSync } from '@/features/liveTalks/presentation/ReminderSync';
@@ -40,12 +40,12 @@ export function RootLayout() {
               <NewsFeedSync />
               <LocationShareSync />
               <AppLockGate>
-                <AudioProvider>
+                <PlaybackProvider>
                   <WelcomeGate>
                     <RootStack />
                     <ReminderSync />
                   </WelcomeGate>
-                </AudioProvider>
+                </PlaybackProvider>
                 <ToastHost />
               </AppLockGate>
             </AccountProvider>

@@ -4,8 +4,8 @@ import { use, type ReactNode } from 'react';
 
 import { BottomAccessoryContext } from '@/components/screen/BottomAccessoryContext';
 import { isAudioItem } from '@/features/audio/domain/playback';
-import { AudioProvider } from '@/features/audio/presentation/AudioProvider';
 import { usePlayer } from '@/features/audio/presentation/hooks/usePlayer';
+import { PlaybackProvider } from '@/features/audio/presentation/PlaybackProvider';
 import type { Services } from '@/services/services.types';
 import { ServicesContext } from '@/services/ServicesContext';
 
@@ -122,7 +122,7 @@ describe('the mini player', () => {
     const services: Partial<Services> = { audio };
     const wrapper = ({ children }: { children: ReactNode }) => (
       <ServicesContext value={services as Services}>
-        <AudioProvider>{children}</AudioProvider>
+        <PlaybackProvider>{children}</PlaybackProvider>
       </ServicesContext>
     );
     const onRender = jest.fn();

@@ -1,1 +1,1 @@
-export { EditProfileScreen as default } from '@/features/settings/presentation/screens/EditProfileScreen';
+export { ProfileFormScreen as default } from '@/features/settings/presentation/screens/ProfileFormScreen';

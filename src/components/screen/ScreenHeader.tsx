@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +15,7 @@ import { useGutter } from './screenLayout';
 /** Below the status bar. */
 export const HEADER_HEIGHT = 68;
 
+const NARROW_WINDOW_WIDTH = 360;
 const COLLAPSE_DISTANCE = 16;
 const COLLAPSED_TITLE_SCALE = typography.heading.fontSize / typography.title.fontSize;
 
@@ -46,6 +47,8 @@ export function ScreenHeader({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const gutter = useGutter();
+  const stackTitleVariant =
+    useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 'subheading' : 'heading';
   const collapseDistance = isTab ? COLLAPSE_DISTANCE : 0;
   const collapsedScale = isTab ? COLLAPSED_TITLE_SCALE : 1;
 
@@ -78,9 +81,9 @@ export function ScreenHeader({
             <Text
               {...lineProps}
               role="heading"
-              variant={isTab ? 'title' : 'heading'}
-              adjustsFontSizeToFit={isTab}
-              minimumFontScale={0.7}
+              variant={isTab ? 'title' : stackTitleVariant}
+              adjustsFontSizeToFit
+              minimumFontScale={0.8}
             >
               {title}
             </Text>

@@ -5,7 +5,7 @@ import { EmptyState, type EmptyStateProps } from '@/components/EmptyState';
 import { LoadingMore } from '@/components/LoadingMore';
 import { ScreenList } from '@/components/screen/ScreenList';
 
-import { OfflineBanner } from './OfflineBanner';
+import { OfflineNotice } from './OfflineNotice';
 import { QueryFallback } from './QueryFallback';
 import type { LiveList } from '../hooks/useLiveList';
 
@@ -35,7 +35,7 @@ export function LiveScreenList<Row extends { id: string }>({
       header={
         (rows || persistentHeader) && (
           <>
-            {rows && isOffline && <OfflineBanner message="This list may be out of date." />}
+            {rows && isOffline && <OfflineNotice message="This list may be out of date." />}
             {persistentHeader}
             {rows && rows.length > 0 && header}
           </>

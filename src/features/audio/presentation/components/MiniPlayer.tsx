@@ -15,7 +15,7 @@ import { usePlayer } from '../hooks/usePlayer';
 import { PLAYBACK_ACTIONS } from '../playbackActions';
 import type { Player } from '../player.store';
 
-export const MINI_PLAYER_HEIGHT = 64;
+export const PLAYER_BAR_HEIGHT = 64;
 
 function selectSubtitle({ item, state, isLive }: Player): string {
   if (state === 'failed') return 'This didn’t play';
@@ -89,7 +89,7 @@ export function MiniPlayer() {
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   bar: {
-    height: MINI_PLAYER_HEIGHT,
+    height: PLAYER_BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.sm,

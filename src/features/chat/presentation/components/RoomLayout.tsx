@@ -9,7 +9,7 @@ import { ScreenBody } from '@/components/screen/ScreenBody';
 import type { ScreenHeaderProps } from '@/components/screen/ScreenHeader';
 import { useGutter } from '@/components/screen/screenLayout';
 import { formatCount } from '@/core/domain/displayText';
-import { OfflineBanner } from '@/core/presentation/components/OfflineBanner';
+import { OfflineNotice } from '@/core/presentation/components/OfflineNotice';
 import { useMember } from '@/features/auth/presentation/hooks/useAccount';
 import { LiveTalkBanner } from '@/features/liveTalks/presentation/components/LiveTalkBanner';
 import { spacing } from '@/theme';
@@ -75,7 +75,7 @@ export function RoomLayout({
       <ScreenBody>
         <View style={[styles.banners, { paddingHorizontal: gutter }]}>
           {room.kind === 'discussion' && <LiveTalkBanner roomId={room.id} />}
-          {isOffline && <OfflineBanner />}
+          {isOffline && <OfflineNotice />}
         </View>
         {children}
       </ScreenBody>

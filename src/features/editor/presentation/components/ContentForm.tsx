@@ -54,7 +54,7 @@ export function ContentForm({
   const createSubmitHandler: SubmitHandlerFactory = (onValid) =>
     handleSubmit(
       (validFields) => onValid(validFields),
-      () => showToast('Check the fields that are marked.', 'error'),
+      () => showToast('Please check the marked fields.', 'error'),
     );
 
   return (

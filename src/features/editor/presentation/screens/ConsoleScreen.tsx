@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { ErrorBanner } from '@/core/presentation/components/ErrorBanner';
-import { OfflineBanner } from '@/core/presentation/components/OfflineBanner';
+import { OfflineNotice } from '@/core/presentation/components/OfflineNotice';
 import { useIsOnline } from '@/core/presentation/hooks/useIsOnline';
 import { useOpenReportCount } from '@/features/moderation/presentation/hooks/useOpenReportCount';
 import { useServices } from '@/services/ServicesContext';
@@ -50,7 +50,7 @@ function Console() {
         {isOnline ? (
           <ErrorBanner error={reportCount.error ?? proposalCount.error} />
         ) : (
-          <OfflineBanner message="Reports and changes need a connection." />
+          <OfflineNotice message="Reports and changes need a connection." />
         )}
         <View style={styles.queues}>
           <QueueCard

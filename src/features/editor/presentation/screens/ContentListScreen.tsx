@@ -11,7 +11,7 @@ import { SearchField } from '@/components/SearchField';
 import { formatCount } from '@/core/domain/displayText';
 import { createSearchFilter } from '@/core/domain/search';
 import { NoMatches } from '@/core/presentation/components/NoMatches';
-import { OfflineBanner } from '@/core/presentation/components/OfflineBanner';
+import { OfflineNotice } from '@/core/presentation/components/OfflineNotice';
 import { useIsOnline } from '@/core/presentation/hooks/useIsOnline';
 import { showErrorToast } from '@/core/presentation/showErrorToast';
 import {
@@ -73,7 +73,7 @@ function ContentList({ typeId, contentType, rows }: ContentListing) {
         onRefresh={refreshRows}
         header={
           <>
-            {!isOnline && <OfflineBanner message="You can look, but saving needs a connection." />}
+            {!isOnline && <OfflineNotice message="You can look, but saving needs a connection." />}
             <SearchField label="Search" value={query} onChangeText={setQuery} />
           </>
         }

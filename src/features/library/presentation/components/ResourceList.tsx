@@ -6,7 +6,7 @@ import { ChipRow, ChoiceChips } from '@/components/ChipRow';
 import { ScreenList } from '@/components/screen/ScreenList';
 import { SearchField } from '@/components/SearchField';
 import { SelectChip } from '@/components/SelectChip';
-import { OfflineBanner } from '@/core/presentation/components/OfflineBanner';
+import { OfflineNotice } from '@/core/presentation/components/OfflineNotice';
 import { useIsOnline } from '@/core/presentation/hooks/useIsOnline';
 import { ContentListFallback } from '@/features/content/presentation/components/ContentListFallback';
 import { useCuratedRefresh } from '@/features/content/presentation/hooks/useCuratedSync';
@@ -51,7 +51,7 @@ export function ResourceList({ section, header }: ResourceListProps) {
       header={
         <>
           {header}
-          {!isOnline && <OfflineBanner message="You can browse now, and open links later." />}
+          {!isOnline && <OfflineNotice message="You can browse now, and open links later." />}
           <SearchField
             label={SECTION_TEXTS[section].searchLabel}
             value={filter.query}

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Note } from '@/components/Note';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
-import { OfflineBanner } from '@/core/presentation/components/OfflineBanner';
+import { OfflineNotice } from '@/core/presentation/components/OfflineNotice';
 import { QueryFallback } from '@/core/presentation/components/QueryFallback';
 import { MemberGate } from '@/features/auth/presentation/components/MemberGate';
 
@@ -23,7 +23,7 @@ export function OwnProposalsScreen() {
       <Screen title={TITLE}>
         <ScreenScrollView onRefresh={retry}>
           {!proposals && <QueryFallback error={error} isOffline={isOffline} onRetry={retry} />}
-          {proposals && isOffline && <OfflineBanner />}
+          {proposals && isOffline && <OfflineNotice />}
           {proposals?.length === 0 && (
             <EmptyState
               icon={Sprout}

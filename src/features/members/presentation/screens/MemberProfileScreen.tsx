@@ -11,7 +11,7 @@ import { Note } from '@/components/Note';
 import { navigateBack } from '@/components/screen/navigateBack';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
-import { OfflineBanner } from '@/core/presentation/components/OfflineBanner';
+import { OfflineNotice } from '@/core/presentation/components/OfflineNotice';
 import { QueryFallback } from '@/core/presentation/components/QueryFallback';
 import { useIsOnline } from '@/core/presentation/hooks/useIsOnline';
 import { MemberGate } from '@/features/auth/presentation/components/MemberGate';
@@ -81,7 +81,7 @@ function MemberProfile({ userId }: { userId: string }) {
           <QueryFallback error={error} onRetry={refetch} skeleton={<ProfileCardSkeleton />} />
         )}
         {profile === null && <UnavailableNotice />}
-        {profile && !isOnline && <OfflineBanner />}
+        {profile && !isOnline && <OfflineNotice />}
         {profile && <ProfileCard profile={profile} />}
         {isOwnProfile && (
           <>

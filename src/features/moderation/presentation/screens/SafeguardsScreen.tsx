@@ -18,7 +18,7 @@ import { showToast } from '@/components/Toast';
 import { isolateText } from '@/core/domain/displayText';
 import { foldText } from '@/core/domain/search';
 import { NoMatches } from '@/core/presentation/components/NoMatches';
-import { OfflineBanner } from '@/core/presentation/components/OfflineBanner';
+import { OfflineNotice } from '@/core/presentation/components/OfflineNotice';
 import { QueryFallback } from '@/core/presentation/components/QueryFallback';
 import { useLiveQuery } from '@/core/presentation/hooks/useLiveQuery';
 import { EditorGate } from '@/features/editor/presentation/components/EditorGate';
@@ -79,7 +79,7 @@ function Safeguards({ settings, isOffline }: { settings: ModerationSettings; isO
         keyExtractor={(word) => word}
         header={
           <>
-            {isOffline && <OfflineBanner message="Reconnect to change these settings." />}
+            {isOffline && <OfflineNotice message="Reconnect to change these settings." />}
             <ListGroup title="During a raid">
               <PostingPauseRow isPaused={isNewAccountPostingPaused} />
             </ListGroup>

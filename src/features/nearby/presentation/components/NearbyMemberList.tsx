@@ -12,7 +12,7 @@ import { SectionTitle } from '@/components/SectionTitle';
 import { SegmentedPicker } from '@/components/SegmentedPicker';
 import { getErrorCode } from '@/core/domain/AppError';
 import { formatCount } from '@/core/domain/displayText';
-import { OfflineBanner } from '@/core/presentation/components/OfflineBanner';
+import { OfflineNotice } from '@/core/presentation/components/OfflineNotice';
 import { QueryFallback } from '@/core/presentation/components/QueryFallback';
 import { useIsOnline } from '@/core/presentation/hooks/useIsOnline';
 import { showErrorToast } from '@/core/presentation/showErrorToast';
@@ -75,7 +75,7 @@ export function NearbyMemberList({ onShareAgain, ...searchProps }: NearbyMemberL
             value={radiusKm}
             onChange={onChangeRadius}
           />
-          {members && !isOnline && <OfflineBanner message="This list may be out of date." />}
+          {members && !isOnline && <OfflineNotice message="This list may be out of date." />}
           {members && members.length > 0 && (
             <>
               <NearbyMap

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenList } from '@/components/screen/ScreenList';
 import { SkeletonCards } from '@/components/Skeleton';
-import { OfflineBanner } from '@/core/presentation/components/OfflineBanner';
+import { OfflineNotice } from '@/core/presentation/components/OfflineNotice';
 import { QueryFallback } from '@/core/presentation/components/QueryFallback';
 import { useIsOnline } from '@/core/presentation/hooks/useIsOnline';
 
@@ -28,7 +28,7 @@ export function NewsFeedScreen() {
         onRefresh={refreshFeed}
         header={
           isOffline &&
-          items.length > 0 && <OfflineBanner message="These posts are saved on this phone." />
+          items.length > 0 && <OfflineNotice message="These posts are saved on this phone." />
         }
         ListEmptyComponent={
           feed && !isOffline ? (

@@ -14,7 +14,7 @@ import { Note } from '@/components/Note';
 import { FormScreen } from '@/components/screen/FormScreen';
 import { navigateBack } from '@/components/screen/navigateBack';
 import { showToast } from '@/components/Toast';
-import { OfflineBanner } from '@/core/presentation/components/OfflineBanner';
+import { OfflineNotice } from '@/core/presentation/components/OfflineNotice';
 import { createFormResolver } from '@/core/presentation/createFormResolver';
 import { useIsOnline } from '@/core/presentation/hooks/useIsOnline';
 import { useStoredValue } from '@/core/presentation/hooks/useStoredValue';
@@ -86,7 +86,7 @@ export function PostComposer({ initialContent }: { initialContent: PostContent }
       }
     >
       {!isOnline && (
-        <OfflineBanner message="Keep writing. You can post your draft when you reconnect." />
+        <OfflineNotice message="Keep writing. You can post your draft when you reconnect." />
       )}
       <PostFields control={control} />
       <ConfirmDialog

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { ScreenList } from '@/components/screen/ScreenList';
 import { SkeletonCards } from '@/components/Skeleton';
-import { OfflineBanner } from '@/core/presentation/components/OfflineBanner';
+import { OfflineNotice } from '@/core/presentation/components/OfflineNotice';
 import { QueryFallback } from '@/core/presentation/components/QueryFallback';
 import type { LiveList } from '@/core/presentation/hooks/useLiveList';
 import { spacing } from '@/theme';
@@ -33,7 +33,7 @@ export function PostList({ list, header, emptyState, hasNewReplies, ...listProps
     [hasNewReplies, openPostMenu],
   );
   const offlineBanner = posts && isOffline && (
-    <OfflineBanner message="You can read what is here, and write a draft to post later." />
+    <OfflineNotice message="You can read what is here, and write a draft to post later." />
   );
 
   return (

@@ -9,7 +9,7 @@ import { SectionTitle } from '@/components/SectionTitle';
 import { SkeletonCards } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { formatCount } from '@/core/domain/displayText';
-import { OfflineBanner } from '@/core/presentation/components/OfflineBanner';
+import { OfflineNotice } from '@/core/presentation/components/OfflineNotice';
 import { QueryFallback } from '@/core/presentation/components/QueryFallback';
 import { spacing } from '@/theme';
 
@@ -58,7 +58,7 @@ export function PostThread({
       header={
         <>
           {replies && list.isOffline && (
-            <OfflineBanner message="A reply that you write is kept as a draft." />
+            <OfflineNotice message="A reply that you write is kept as a draft." />
           )}
           <PostCard isExpanded post={post} onOpenMenu={onOpenPostMenu} />
           {replyCount > 0 && (

@@ -57,7 +57,7 @@ function EditProfileForm() {
   );
 }
 
-export function EditProfileScreen() {
+export function ProfileFormScreen() {
   return (
     <MemberGate title={TITLE} invitation={INVITATION}>
       <EditProfileForm />

@@ -3,6 +3,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Banner } from '@/components/Banner';
 
 /** Stands above content that is still readable. `message` says what still works. */
-export function OfflineBanner({ message }: { message?: string }) {
+export function OfflineNotice({ message }: { message?: string }) {
   return <Banner icon={WifiOff} tone="neutral" title="You are offline" message={message} />;
 }

@@ -5,14 +5,14 @@ import { BottomAccessoryContext } from '@/components/screen/BottomAccessoryConte
 import { useServices } from '@/services/ServicesContext';
 import { useSessionStore } from '@/store/session.store';
 
-import { MINI_PLAYER_HEIGHT, MiniPlayer } from './components/MiniPlayer';
+import { PLAYER_BAR_HEIGHT, MiniPlayer } from './components/MiniPlayer';
 import { PlayerStoreContext } from './hooks/usePlayer';
 import { createPlayerStore } from './player.store';
 
 // A constant, so that screens re-render only when the player opens or closes.
-const MINI_PLAYER_ACCESSORY = { element: <MiniPlayer />, height: MINI_PLAYER_HEIGHT };
+const MINI_PLAYER_ACCESSORY = { element: <MiniPlayer />, height: PLAYER_BAR_HEIGHT };
 
-export function AudioProvider({ children }: { children: ReactNode }) {
+export function PlaybackProvider({ children }: { children: ReactNode }) {
   const { audio } = useServices();
   const [store] = useState(() => createPlayerStore(audio));
   const isOpen = useStore(store, (player) => player.item !== null);
