@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
-import initSqlJs from 'sql.js';
+// For a phone, `sql.js` resolves to its Node build, which breaks the dev bundle.
+import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import { createDatabaseService } from '@/services/database/createDatabaseService';

@@ -42,7 +42,10 @@ export function Screen({ floatingButton, footer, children, ...headerProps }: Scr
   const screenLayout = useMemo<ScreenLayout>(
     () => ({
       contentPadding: { paddingTop, paddingBottom, paddingHorizontal: gutter },
-      onScroll: (event) => isScrolled.set(event.nativeEvent.contentOffset.y > spacing.sm),
+      onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+        // A screen that has just been hidden reports no size and no offset.
+        if (layoutMeasurement?.height !== 0) isScrolled.set(contentOffset.y > spacing.sm);
+      },
     }),
     [paddingTop, paddingBottom, gutter, isScrolled],
   );

@@ -9,7 +9,7 @@ export const scenes: Scene[] = [
     member: 'max',
     act: (page) =>
       page.getByRole('button', { name: 'News feed' }).evaluate((tile) => tile.scrollIntoView()),
-    expectedText: 'Maximiliana',
+    expectedText: 'The road to Emmaus',
   },
   { name: 'not-found', path: '/no-such-screen', expectedText: 'This link leads nowhere' },
 ];

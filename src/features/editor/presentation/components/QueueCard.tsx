@@ -39,6 +39,6 @@ export function QueueCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, minWidth: '48%' },
+  card: { flexGrow: 1, minWidth: '45%' },
   summary: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });
