@@ -30,7 +30,11 @@ describe('acceptance check 5: a discussion between two members', () => {
     await renderApp('/talk', { member: await createMember({ displayName: 'Joy' }) });
     await screen.findByText('No discussions yet');
 
-    await ana.call(createDiscussionContract, { roomId: 'homily', title: 'Sunday homily', topic: 'What stayed with you?' });
+    await ana.call(createDiscussionContract, {
+      roomId: 'homily',
+      title: 'Sunday homily',
+      topic: 'What stayed with you?',
+    });
     await press('Sunday homily');
     await press('Join discussion');
     await typeText('Message', 'Peace be with you');
