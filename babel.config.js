@@ -1,4 +1,4 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  plugins: [require.resolve('./scripts/babel/deferUnicodeRegExps')],
+  plugins: [require.resolve('./scripts/babel/expandUnicodeProperties')],
 };
