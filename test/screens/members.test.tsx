@@ -1,6 +1,6 @@
 import { blockMemberContract } from '@emmaus/contracts/blocks';
 import { HOUR_MS } from '@emmaus/contracts/time';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { seedBlock } from '../../dev/demo/seedBlock';
@@ -102,11 +102,12 @@ describe('blocking', () => {
     await renderApp('/', { member: ana });
     await screen.findByText('Talk by Ben');
     router.navigate('/talk');
-    await screen.findByLabelText(/^Unread, Sunday homily/);
+    await screen.findByLabelText('Unread');
 
     await ana.call(blockMemberContract, { userId: 'ben' });
 
-    expect(await screen.findByLabelText(/^Sunday homily/)).toBeVisible();
+    await waitFor(() => expect(screen.queryAllByLabelText('Unread').length).toBe(0));
+    expect(screen.getByText('Sunday homily')).toBeVisible();
     for (const [path, loadedText] of [
       ['/', 'Words of Hope'],
       ['/rooms/room', 'Own message'],
